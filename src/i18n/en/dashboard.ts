@@ -1,0 +1,36 @@
+import { formatCount, joinDetails } from '../phrases';
+
+export const dashboard = {
+  welcome: 'Welcome to Twofold',
+  welcomeTitle: 'Two projects at a time. Finish one to start the next.',
+  welcomeBody: 'Everything else waits safely in your backlog.',
+  addFirstProject: 'Add your first project',
+  primaryVacant: 'Primary is open',
+  secondaryVacant: 'Secondary is open',
+  primaryVacantHint: 'Add the project that matters most',
+  secondaryVacantHint: 'For the days when Primary is stuck',
+  chooseFromBacklog: 'Choose from your backlog',
+  moreActiveProjects: (count: number): string => formatCount(count, 'more active project'),
+  nextStep: 'Next step',
+  addFirstStep: 'What’s the first step?',
+  allStepsDone: 'All steps done',
+  transferTitle: 'Bring your things',
+  reviewTitle: 'Weekly review',
+  reviewHint: 'A minute to look back and choose',
+  dismissReview: 'Not this week',
+  lanes: 'Lanes',
+  window: 'Last 7 days',
+  due: 'Due',
+  nothingDueTitle: 'Nothing is due',
+  nothingDueBody: 'Monitors, obligations and plans show here when their day comes.',
+  completed: 'Finished',
+  completedCount: (count: number): string => `${count} finished`,
+  noCompletions: 'Nothing finished this week yet.',
+  noCompletionsHint: 'Swipe an item right to complete it.',
+  progress: (doneCount: number, logCount: number): string =>
+    joinDetails(
+      doneCount > 0 && `${formatCount(doneCount, 'step')} done`,
+      logCount > 0 && formatCount(logCount, 'log entry', 'log entries'),
+    ),
+  shortcuts: { newItem: 'New item', openPrimary: 'Open Primary', search: 'Search' },
+};
