@@ -1,0 +1,26 @@
+import type { Repository } from './repository';
+import { createConnectionLock, type SqlConnection } from './sqlite/connection';
+import { createInsights, type Insights } from './sqlite/insights';
+import { migrateDatabase } from './sqlite/migrations';
+import { createSearch, type Search } from './sqlite/search';
+import { createSqliteRepository } from './sqlite/sqliteRepository';
+
+export type AppStorage = { repository: Repository; search: Search; insights: Insights };
+
+/** Configures and migrates `connection`. On failure it closes the connection and leaves the file as it is. */
+export async function initializeStorage(connection: SqlConnection): Promise<AppStorage> {
+  try {
+    // Both pragmas have no effect inside a transaction.
+    await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+    await migrateDatabase(connection);
+  } catch (error) {
+    await connection.closeAsync().catch(() => undefined);
+    throw error;
+  }
+  const runLocked = createConnectionLock(connection);
+  return {
+    repository: createSqliteRepository(runLocked),
+    search: createSearch(runLocked),
+    insights: createInsights(runLocked),
+  };
+}
