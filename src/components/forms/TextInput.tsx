@@ -1,0 +1,42 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, type ComponentType, type ReactNode, type Ref } from 'react';
+import { TextInput as NativeTextInput, StyleSheet, type TextInputProps as NativeTextInputProps } from 'react-native';
+import { isRightToLeft } from '@/domain/text';
+import { MAX_FONT_SCALE } from '@/theme/tokens';
+import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
+import { useColors } from '@/theme/useColors';
+import { IsInSheetContext } from '../sheets/IsInSheetContext';
+
+type InputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
+
+export type TextInputProps = InputProps & { label: string; variant?: TextVariant };
+
+const styles = StyleSheet.create({
+  // The caret and the frame of TextField indicate the focus.
+  input: { minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  multiline: { textAlignVertical: 'top' },
+  rightToLeft: { textAlign: 'right' },
+});
+
+/** A themed input without a frame. Inside a sheet it makes the sheet avoid the keyboard. */
+export function TextInput({ label, variant = 'body', style, ...props }: TextInputProps): ReactNode {
+  const colors = useColors();
+  const Input = (use(IsInSheetContext) ? BottomSheetTextInput : NativeTextInput) as ComponentType<InputProps>;
+  return (
+    <Input
+      aria-label={label}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors['secondary-color']}
+      cursorColor={colors.accent}
+      {...props}
+      style={[
+        styles.input,
+        TEXT_STYLES[variant],
+        { color: colors.color },
+        props.multiline && styles.multiline,
+        isRightToLeft(props.value ?? '') && styles.rightToLeft,
+        style,
+      ]}
+    />
+  );
+}
