@@ -1,0 +1,1 @@
+export { DraftEditorScreen as default } from '@/features/item-editor/DraftEditorScreen';
