@@ -1,4 +1,5 @@
-import { BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { Theme, useThemeName } from '@tamagui/core';
 import { useCallback, useId, useLayoutEffect, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -9,7 +10,7 @@ import { Column } from '../layout';
 import { useOverlayState } from '../overlayStore';
 import { IsInSheetContext } from './IsInSheetContext';
 import { SheetBackdrop } from './SheetBackdrop';
-import { useSheetModal } from './useSheetModal';
+import { useSheetController } from './useSheetController';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
@@ -24,6 +25,7 @@ type SheetProps = {
 function renderHandle(): ReactNode {
   return (
     <Column
+      testID="sheet-handle"
       alignSelf="center"
       width={40}
       height={5}
@@ -36,7 +38,7 @@ function renderHandle(): ReactNode {
 
 /** A bottom sheet that opens when it mounts and closes when it unmounts. */
 export function Sheet({ name, onCancel, children }: SheetProps): ReactNode {
-  const { modalRef, requestCancel, handleIndexChange } = useSheetModal(onCancel);
+  const { sheetRef, requestCancel, handleClose, handleUnmount } = useSheetController(onCancel);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const themeName = useThemeName();
@@ -53,44 +55,51 @@ export function Sheet({ name, onCancel, children }: SheetProps): ReactNode {
   );
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      stackBehavior="push"
-      enableDismissOnClose={false}
-      onChange={handleIndexChange}
-      animationConfigs={ANIMATION_CONFIG}
-      keyboardBlurBehavior="restore"
-      topInset={insets.top + SPACE.sm}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      backdropComponent={renderBackdrop}
-      backgroundComponent={null}
-      handleComponent={renderHandle}
-      style={{
-        marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2),
-        borderTopLeftRadius: RADIUS.sheet,
-        borderTopRightRadius: RADIUS.sheet,
-        backgroundColor: colors['card-background'],
-      }}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={name}
-          aria-modal={isTopmost}
-          aria-hidden={!isTopmost}
-          onAccessibilityEscape={requestCancel}
-        >
-          <IsInSheetContext value>
-            <Theme name={themeName}>
-              <Column gap="lg" paddingHorizontal="xl" paddingTop="xs" paddingBottom={Math.max(insets.bottom, SPACE.lg)}>
-                {children}
-              </Column>
-            </Theme>
-          </IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+    <Portal name={sheetId} handleOnUnmount={handleUnmount}>
+      <BottomSheet
+        key={sheetId}
+        ref={sheetRef}
+        enablePanDownToClose
+        onClose={handleClose}
+        animationConfigs={ANIMATION_CONFIG}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + SPACE.sm}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backdropComponent={renderBackdrop}
+        backgroundComponent={null}
+        handleComponent={renderHandle}
+        style={{
+          marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2),
+          borderTopLeftRadius: RADIUS.sheet,
+          borderTopRightRadius: RADIUS.sheet,
+          backgroundColor: colors['card-background'],
+        }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-label={name}
+            aria-modal={isTopmost}
+            aria-hidden={!isTopmost}
+            onAccessibilityEscape={requestCancel}
+          >
+            <IsInSheetContext value>
+              <Theme name={themeName}>
+                <Column
+                  gap="lg"
+                  paddingHorizontal="xl"
+                  paddingTop="xs"
+                  paddingBottom={Math.max(insets.bottom, SPACE.lg)}
+                >
+                  {children}
+                </Column>
+              </Theme>
+            </IsInSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Portal>
   );
 }

@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOverlayState } from '../overlayStore';
@@ -7,11 +7,11 @@ import { useOverlayState } from '../overlayStore';
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const hasOpenSheet = useOverlayState((state) => state.sheetIds.length > 0);
   return (
-    <BottomSheetModalProvider>
+    <PortalProvider>
       {/* Without collapsable, a change of aria-hidden would unflatten the view and re-parent the native screens. */}
       <View collapsable={false} aria-hidden={hasOpenSheet} style={StyleSheet.absoluteFill}>
         {children}
       </View>
-    </BottomSheetModalProvider>
+    </PortalProvider>
   );
 }
