@@ -1,6 +1,6 @@
 import type { Dataset } from '@/domain/entities';
 import { MAX_LENGTHS } from '@/domain/fieldSchemas';
-import { createGeneratedDataset, LARGE_SIZE, TYPICAL_SIZE } from './generatedDataset';
+import { createGeneratedDataset, LARGE_SIZE, MEDIUM_SIZE, TYPICAL_SIZE } from './generatedDataset';
 import { createSampleDataset } from './sampleDataset';
 
 const TITLE_PADDING =
@@ -19,5 +19,6 @@ export const DATASET_FACTORIES: Record<string, (now: Date) => Dataset> = {
   sample: createSampleDataset,
   'long-titles': createLongTitleDataset,
   typical: (now) => createGeneratedDataset(TYPICAL_SIZE, now),
+  medium: (now) => createGeneratedDataset(MEDIUM_SIZE, now),
   large: (now) => createGeneratedDataset(LARGE_SIZE, now),
 };

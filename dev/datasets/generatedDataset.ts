@@ -28,7 +28,16 @@ export const LARGE_SIZE: DatasetSize = {
   longDocumentLength: 100_000,
 };
 
+/** One tenth of LARGE_SIZE. */
+export const MEDIUM_SIZE = Object.fromEntries(
+  Object.entries(LARGE_SIZE).map(([name, count]) => [name, count / 10]),
+) as DatasetSize;
+
 const SEED = 20_270_109;
+
+/** Every Nth completed item is of that lane. The others are obligations. */
+const PROJECT_INTERVAL = 25;
+const LEISURE_INTERVAL = 4;
 
 function generateArray<Element>(length: number, createElement: (index: number) => Element): Element[] {
   return Array.from({ length }, (_, index) => createElement(index));
@@ -93,22 +102,23 @@ function addCompletedItems(
     const completedDaysAgo = Math.floor(((remainingCount - 1) * size.historyDayCount) / completedCount);
     const missingChildCount =
       size.childCount - CHILD_ENTITY_NAMES.reduce((count, name) => count + dataset[name].length, 0);
+    const remainingParentCount = remainingCount - Math.floor(remainingCount / LEISURE_INTERVAL);
     const options: ItemOptions<'project'> = {
       completedDaysAgo,
-      checklistEntries: generateArray(Math.ceil(missingChildCount / remainingCount), () => [
+      checklistEntries: generateArray(Math.ceil(missingChildCount / remainingParentCount), () => [
         createSentence(3),
         'done',
         completedDaysAgo,
       ]),
     };
-    if (remainingCount % 25 === 0) {
+    if (remainingCount % PROJECT_INTERVAL === 0) {
       addItem('project', title, {
         ...options,
         activatedDaysAgo: completedDaysAgo + 5 + getInteger(60),
         activityLogs: generateArray(8, (index) => [createSentence(12), completedDaysAgo + 8 - index]),
         learnings: [['learning', createSentence(6), completedDaysAgo]],
       });
-    } else if (remainingCount % 4 === 0) addItem('leisure', title, { completedDaysAgo });
+    } else if (remainingCount % LEISURE_INTERVAL === 0) addItem('leisure', title, { completedDaysAgo });
     else
       addItem('obligation', title, {
         completedDaysAgo,

@@ -71,6 +71,8 @@ export type SummaryReader = {
   listFirstEntriesByState(itemIds: string[]): Promise<ChecklistEntry[]>;
   /** Counts entries done since `startTime`, and logs both created since `startTime` and dated since `startDate`. */
   countProgress(startTime: Timestamp, startDate: LocalDate): Promise<ProgressCounts>;
+  /** The latest date of an entry with a value. */
+  getLastValueDate(itemId: string): Promise<LocalDate | null>;
   /** Entries with a value, dated `startDate` or later, oldest first. */
   listMonitorValues(itemId: string, startDate: LocalDate): Promise<DatedValue[]>;
   /** Most recently updated first. */

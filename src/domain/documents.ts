@@ -34,11 +34,11 @@ export function resolveDocumentTitle(title: string, body: string): string {
   return truncateText(firstLine ?? '', MAX_LENGTHS.title);
 }
 
-/** Returns the start of `body` as plain text, without headings and without a line that repeats `title`. */
+/** Returns the first paragraph of `body` as plain text. It skips headings and a line that repeats `title`. */
 export function getDocumentExcerpt(title: string, body: string): string {
-  return listLeadingLines(body)
-    .filter((line) => !HEADING_PATTERN.test(line))
-    .map(stripMarkdown)
-    .filter((line) => line !== '' && line !== title)
-    .join(' ');
+  const lines = listLeadingLines(body)
+    .map((line) => (HEADING_PATTERN.test(line) ? '' : stripMarkdown(line)))
+    .filter((line) => line === '' || line !== title);
+  const [firstParagraph = ''] = lines.join('\n').trim().split('\n\n');
+  return firstParagraph.replaceAll('\n', ' · ');
 }

@@ -10,10 +10,10 @@ export type MonitorEntryChange = { entry: MonitorEntry; change: number | null };
 export const CHART_RANGES = ['quarter', 'year', 'all'] as const;
 export type ChartRange = (typeof CHART_RANGES)[number];
 
-/** A range ends at `lastEntryDate`, so that a monitor without recent entries still has a chart. */
-export function getChartStartDate(range: ChartRange, lastEntryDate: LocalDate): LocalDate {
+/** A range ends at `lastValueDate`, so that a monitor without recent values still has a chart. */
+export function getChartStartDate(range: ChartRange, lastValueDate: LocalDate): LocalDate {
   if (range === 'all') return MIN_LOCAL_DATE;
-  return addPeriod(lastEntryDate, { value: range === 'quarter' ? -3 : -12, unit: 'month' });
+  return addPeriod(lastValueDate, { value: range === 'quarter' ? -3 : -12, unit: 'month' });
 }
 
 /** Pairs each entry with its difference from the nearest earlier value. `entries` and the result are newest first. */

@@ -107,8 +107,11 @@ export function createQuerySlice(
       const subscription = subscriptions.get(query.key);
       const queryState = getQueryState(store.getState(), query);
       if (subscription === undefined || queryState.status !== 'loaded') return;
+      const data = update(queryState.data);
+      // A write that does not affect this query will not reload it, so a load in progress must not be discarded.
+      if (isEqual(data, queryState.data)) return;
       subscription.version += 1;
-      setQueryState(query.key, { status: 'loaded', data: update(queryState.data) });
+      setQueryState(query.key, { status: 'loaded', data });
     },
 
     refreshTime() {

@@ -5,6 +5,7 @@ import { getBaseName, MAX_IMPORT_MEGABYTES, readFileText, type ReadableFile } fr
 import { analyzeMonitorTable, isMonitorTable, type MonitorTable } from './monitorTable';
 import { findTitleColumnIndex } from './spreadsheetFormat';
 import {
+  countFilledCells,
   getColumnNames,
   hasColumns,
   nameRows,
@@ -24,34 +25,32 @@ export type ImportSource = { name: string } & (
   | { format: 'monitorEntries'; table: MonitorTable }
 );
 
-type HeaderMatch = { format: HeaderFormat; delimiter: string; header: TableRow };
+type HeaderMatch = { format: HeaderFormat; header: TableRow; sample: TableSample };
 
-/** Distinguishes a header from a line of a plain list that happens to contain the word "name" or "task". */
-function isFollowedByTable(header: TableRow, { rows }: TableSample): boolean {
-  if (header.cells.length === 1) return header === rows[0];
-  const rowsBelow = rows.slice(rows.indexOf(header) + 1);
-  return rowsBelow.length > 0 && rowsBelow.filter(({ cells }) => cells.length > 1).length * 2 >= rowsBelow.length;
-}
+/** A row above a header with more cells than this is data, not a title or a `key,value` line. */
+const MAX_PREAMBLE_CELL_COUNT = 2;
 
-function getHeaderFormat(row: TableRow, sample: TableSample, isTableFile: boolean): HeaderFormat | null {
-  const columnNames = getColumnNames(row);
-  if (hasColumns(row, ['type', 'content', 'indent'])) return 'todoist';
+function getHeaderFormat(row: TableRow): HeaderFormat | null {
   if (hasColumns(row, ['list name', 'title', 'status'])) return 'tickTick';
-  if (findTitleColumnIndex(columnNames) === -1) return hasColumns(row, ['type', 'content']) ? 'todoist' : null;
-  return isTableFile || isFollowedByTable(row, sample) ? 'spreadsheet' : null;
+  if (findTitleColumnIndex(getColumnNames(row)) !== -1) return 'spreadsheet';
+  return hasColumns(row, ['type', 'content']) ? 'todoist' : null;
 }
 
-/** Returns the first header row, under the delimiter that gives it the most columns. */
-function findHeader(samples: TableSample[], isTableFile: boolean): HeaderMatch | undefined {
+function hasSeveralColumns(rows: TableRow[]): boolean {
+  return rows.filter(({ cells }) => cells.length > 1).length * 2 > rows.length;
+}
+
+/** Returns the rows that can be a header, in line order. A data row that contains a column name is excluded. */
+function listHeaderMatches(samples: TableSample[]): HeaderMatch[] {
   const matches = samples.flatMap((sample) =>
-    sample.rows.flatMap((header) => {
-      const format = getHeaderFormat(header, sample, isTableFile);
-      return format === null ? [] : { format, delimiter: sample.delimiter, header };
+    sample.rows.flatMap((header, index) => {
+      const format = getHeaderFormat(header);
+      const minDataCellCount = Math.max(MAX_PREAMBLE_CELL_COUNT + 1, countFilledCells(header));
+      const isBelowData = sample.rows.slice(0, index).some((row) => countFilledCells(row) >= minDataCellCount);
+      return format === null || isBelowData ? [] : { format, header, sample };
     }),
   );
-  return matches.sort(
-    (left, right) => left.header.line - right.header.line || right.header.cells.length - left.header.cells.length,
-  )[0];
+  return matches.sort((left, right) => left.header.line - right.header.line);
 }
 
 /** Determines the format from the content. Pasted text is a file with an empty name. Rejects with FileError. */
@@ -63,19 +62,38 @@ export async function readImportFile(file: ReadableFile): Promise<ImportSource> 
   const name = getBaseName(file.name) || strings.import.defaultSourceName;
   const isTableFile = /\.[ct]sv$/i.test(file.name);
   const samples = sampleTable(text);
+  const headerMatches = listHeaderMatches(samples);
 
-  const match = findHeader(samples, isTableFile);
-  if (match !== undefined) {
-    const { format, delimiter, header } = match;
-    return { name, format, columnNames: getColumnNames(header), rows: nameRows(header, parseTable(text, delimiter)) };
+  function toTableSource({ format, header, sample }: HeaderMatch): ImportSource {
+    return {
+      name,
+      format,
+      columnNames: getColumnNames(header),
+      rows: nameRows(header, parseTable(text, sample.delimiter)),
+    };
   }
-  const monitorSample = samples.find(isMonitorTable);
+
+  // A line of a plain list can contain a comma and the word "name", so pasted text also needs columns below it.
+  const tableMatch = headerMatches.find(
+    ({ header, sample }) =>
+      countFilledCells(header) > 1 &&
+      (isTableFile || hasSeveralColumns(sample.rows.filter(({ line }) => line > header.line))),
+  );
+  if (tableMatch !== undefined) return toTableSource(tableMatch);
+
+  const monitorSample = samples.find(
+    (sample) => isMonitorTable(sample) && (isTableFile || hasSeveralColumns(sample.rows)),
+  );
   if (monitorSample !== undefined) {
     return { name, format: 'monitorEntries', table: analyzeMonitorTable(parseTable(text, monitorSample.delimiter)) };
   }
-  const hasSeveralColumns = samples.some(
-    ({ rows }) => rows.filter(({ cells }) => cells.length > 1).length * 2 > rows.length,
+
+  const singleColumnMatch = headerMatches.find(
+    ({ header, sample }) => countFilledCells(header) === 1 && (isTableFile || header === sample.rows[0]),
   );
-  if (isTableFile && hasSeveralColumns) throw new FileError({ code: 'unknownColumns' });
+  if (singleColumnMatch !== undefined) return toTableSource(singleColumnMatch);
+
+  if (isTableFile && samples.some(({ rows }) => hasSeveralColumns(rows)))
+    throw new FileError({ code: 'unknownColumns' });
   return { name, format: 'list', text };
 }

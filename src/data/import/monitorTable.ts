@@ -1,7 +1,7 @@
 import { FileError } from '@/domain/fileProblems';
 import { parseDateText } from './dateText';
 import { parseNumberText } from './numberText';
-import type { TableRow, TableSample } from './table';
+import { countFilledCells, type TableRow, type TableSample } from './table';
 
 export type ValueColumn = { index: number; name: string };
 
@@ -19,8 +19,8 @@ const COLUMN_SAMPLE_SIZE = 100;
 const isDate = (cell: string): boolean => parseDateText(cell) !== null;
 const isNumber = (cell: string): boolean => parseNumberText(cell) !== null;
 
-function hasSeveralCells({ cells }: TableRow): boolean {
-  return cells.filter((cell) => cell !== '').length > 1;
+function hasSeveralCells(row: TableRow): boolean {
+  return countFilledCells(row) > 1;
 }
 
 function isEntryRow({ cells }: TableRow): boolean {

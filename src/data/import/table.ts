@@ -25,8 +25,12 @@ function toTableRows(records: string[][]): TableRow[] {
   });
 }
 
+export function countFilledCells({ cells }: TableRow): number {
+  return cells.filter((cell) => cell !== '').length;
+}
+
 function hasContent(row: TableRow): boolean {
-  return row.cells.some((cell) => cell !== '');
+  return countFilledCells(row) > 0;
 }
 
 /** Parses the start of `text` with each delimiter, since a title above the header defeats Papa Parse's detection. */

@@ -6,9 +6,6 @@ import { selectItems } from './itemRows';
 
 const CHILD_TABLES = ['checklistEntries', 'activityLogs', 'learnings'] as const;
 
-/** The number of characters read on each side of a match in a document body. */
-const BODY_CONTEXT_LENGTH = 600;
-
 export type MatchSource = 'notes' | 'requestor' | 'objectives' | (typeof CHILD_TABLES)[number];
 type SourceText = { source: MatchSource; text: string };
 
@@ -18,11 +15,19 @@ export type DocumentMatch = { id: string; title: string; snippet: string };
 
 /** `terms` is the result of `parseSearchTerms`. A match contains every term, each in any of its fields. */
 export type Search = {
-  /** Active items first, then backlog items, then completed items; within each, the newest first. */
+  /** Ordered by matches in the title, then by status (active, backlog, completed), then newest first. */
   searchItems(terms: string[], limit: number): Promise<ItemMatch[]>;
-  /** Most recently updated first. `terms` must not be empty. */
+  /** Ordered by matches in the title, then most recently updated first. `terms` must not be empty. */
   searchDocuments(terms: string[], limit: number): Promise<DocumentMatch[]>;
 };
+
+/** The number of terms that occur in the title, which is the first line of `searchText`. Term N is parameter N. */
+function getTitleScoreSql(terms: string[]): string {
+  const termScores = terms.map(
+    (_, index) => `(instr(searchText, ?${index + 1}) BETWEEN 1 AND instr(searchText, char(10)))`,
+  );
+  return termScores.join(' + ') || 'NULL';
+}
 
 async function selectMatchingItems(connection: SqlConnection, terms: string[], limit: number): Promise<Item[]> {
   const termConditions = terms.map((_, index) => {
@@ -30,12 +35,13 @@ async function selectMatchingItems(connection: SqlConnection, terms: string[], l
     const parentIds = CHILD_TABLES.map((table) => `SELECT itemId FROM ${table} WHERE ${containsTerm}`);
     return `(${containsTerm} OR id IN (${parentIds.join(' UNION ALL ')}))`;
   });
+  const order = `${getTitleScoreSql(terms)} DESC, status, createdAt DESC`;
   return selectItems(
     connection,
     `WHERE items.rowid IN (
        SELECT rowid FROM items WHERE ${['TRUE', ...termConditions].join(' AND ')}
-       ORDER BY status, createdAt DESC LIMIT ?${terms.length + 1})
-     ORDER BY status, createdAt DESC`,
+       ORDER BY ${order} LIMIT ?${terms.length + 1})
+     ORDER BY ${order}`,
     [...terms, limit],
   );
 }
@@ -89,19 +95,17 @@ export function createSearch(runLocked: ConnectionLock): Search {
 
     searchDocuments: (terms, limit) =>
       runLocked(async (connection) => {
-        // An offset in searchText is scaled to an approximate offset in body, since folding changes lengths.
-        const rows = await connection.getAllAsync<{ id: string; title: string; context: string }>(
-          `SELECT id, title, substr(
-             body,
-             max(1, instr(searchText, ?1) * length(body) / length(searchText) - ${BODY_CONTEXT_LENGTH}),
-             ${2 * BODY_CONTEXT_LENGTH}) AS context
-           FROM documents WHERE ${terms.map((_, index) => `instr(searchText, ?${index + 1})`).join(' AND ')}
-           ORDER BY updatedAt DESC LIMIT ?${terms.length + 1}`,
+        const condition = terms.map((_, index) => `instr(searchText, ?${index + 1})`).join(' AND ');
+        const order = `${getTitleScoreSql(terms)} DESC, updatedAt DESC`;
+        const rows = await connection.getAllAsync<{ id: string; title: string; body: string }>(
+          `SELECT id, title, body FROM documents WHERE rowid IN (
+             SELECT rowid FROM documents WHERE ${condition} ORDER BY ${order} LIMIT ?${terms.length + 1})
+           ORDER BY ${order}`,
           [...terms, limit],
         );
-        return rows.map(({ id, title, context }) => {
-          const snippet = extractSnippet(context, terms);
-          return { id, title, snippet: snippet === null ? getDocumentExcerpt(title, context) : stripMarkdown(snippet) };
+        return rows.map(({ id, title, body }) => {
+          const snippet = extractSnippet(body, terms);
+          return { id, title, snippet: snippet === null ? getDocumentExcerpt(title, body) : stripMarkdown(snippet) };
         });
       }),
   };

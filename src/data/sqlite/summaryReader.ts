@@ -54,6 +54,11 @@ export function createSummaryReader(connection: SqlConnection): SummaryReader {
         [startTime, startDate],
       ),
 
+    getLastValueDate: (itemId) =>
+      selectScalar(connection, 'SELECT max(loggedDate) FROM monitorEntries WHERE itemId = ? AND value IS NOT NULL', [
+        itemId,
+      ]),
+
     listMonitorValues: (itemId, startDate) =>
       connection.getAllAsync(
         `SELECT loggedDate AS date, value FROM monitorEntries

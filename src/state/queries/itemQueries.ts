@@ -156,10 +156,8 @@ export function createChartValuesQuery(itemId: string, range: ChartRange): Query
     scopes: [`item:${itemId}`],
     load: ({ repository }) =>
       repository.read(async (reader) => {
-        const [lastEntry] = await reader.listChildren('monitorEntries', [itemId], 1);
-        return lastEntry === undefined
-          ? []
-          : reader.listMonitorValues(itemId, getChartStartDate(range, lastEntry.loggedDate));
+        const lastValueDate = await reader.getLastValueDate(itemId);
+        return lastValueDate === null ? [] : reader.listMonitorValues(itemId, getChartStartDate(range, lastValueDate));
       }),
   };
 }

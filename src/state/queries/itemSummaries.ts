@@ -58,8 +58,8 @@ export async function summarizeProjects(
   const [getStatistics, getPeriods, getFirstEntries, getActivity] = await Promise.all([
     reader.listItemStatistics(getIds(projects)).then(indexByItem),
     reader.listChildren('activePeriods', getIds(projects)).then(indexByItem),
-    reader.listFirstEntriesByState(activeIds).then(indexByItem),
-    reader.listLatestActivity(activeIds).then(indexByItem),
+    activeIds.length === 0 ? () => [] : reader.listFirstEntriesByState(activeIds).then(indexByItem),
+    activeIds.length === 0 ? () => [] : reader.listLatestActivity(activeIds).then(indexByItem),
   ]);
   return projects.map((project) => {
     const { doneCount = 0, totalCount = 0 } = getStatistics(project.id)[0] ?? {};

@@ -4,7 +4,7 @@ import { changeStatus, convertObligation, markAbandoned } from '@/domain/itemTra
 import { toLocalDate } from '@/domain/localDate';
 import { writeChildren } from '../childWrites';
 import { moveItemToIndex, readActiveCapacity, writeItem } from '../itemWrites';
-import { requireLaneItem, requireRecord, type SliceContext } from '../mutation';
+import { RecordNotFoundError, requireLaneItem, requireRecord, type SliceContext } from '../mutation';
 import { getItemScopes } from '../query';
 
 export type ItemStatusSlice = {
@@ -51,11 +51,8 @@ export function createItemStatusSlice({ runMutation }: SliceContext): ItemStatus
         const { transaction, now } = context;
         const outgoing = await requireLaneItem(transaction, ['project'], outgoingId);
         const incoming = await requireLaneItem(transaction, ['project'], incomingId);
-        if (outgoing.status !== 'active' || incoming.status !== 'backlog') {
-          throw new Error(
-            `Expected outgoing.status=active and incoming.status=backlog, got ${outgoing.status} and ${incoming.status}`,
-          );
-        }
+        if (outgoing.status !== 'active') throw new RecordNotFoundError('the active projects', outgoingId);
+        if (incoming.status !== 'backlog') throw new RecordNotFoundError('the project backlog', incomingId);
         const activated = changeStatus(incoming, 'active', now);
         await writeItem(context, outgoing, changeStatus(outgoing, 'backlog', now));
         await writeItem(context, incoming, activated);

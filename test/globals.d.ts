@@ -1,0 +1,2 @@
+/** Defined by TimeZoneEnvironment. */
+declare function setTimeZone(timeZone: string): void;
