@@ -1,2 +1,1 @@
 export { AppLayout as default } from '@/features/app-shell/AppLayout';
-export { RenderErrorScreen as ErrorBoundary } from '@/features/app-shell/RenderErrorScreen';

@@ -10,7 +10,7 @@ const STEP_MULTIPLIERS = [1, 2, 2.5, 5, 10, 20];
 /** Returns three evenly spaced round values that contain all of the non-empty `values`. */
 export function getValueAxis(values: DatedValue[]): ValueAxis {
   const { min, max } = getValueRange(values);
-  const minStep = (max - min) / 2 || Math.abs(max) / 100 || 1;
+  const minStep = (max - min) / 2 || Math.abs(max) / 10 || 1;
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const removeRoundingNoise = (value: number): number => Number(value.toPrecision(15));
 

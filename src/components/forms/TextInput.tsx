@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, type ComponentType, type ReactNode, type Ref } from 'react';
 import { TextInput as NativeTextInput, StyleSheet, type TextInputProps as NativeTextInputProps } from 'react-native';
-import { isRightToLeft } from '@/domain/text';
+import { isRightToLeft, splitLines } from '@/domain/text';
 import { MAX_FONT_SCALE } from '@/theme/tokens';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
@@ -9,7 +9,13 @@ import { IsInSheetContext } from '../sheets/IsInSheetContext';
 
 type InputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
 
-export type TextInputProps = InputProps & { label: string; variant?: TextVariant };
+export type TextInputProps = Omit<InputProps, 'onSubmitEditing'> & {
+  label: string;
+  variant?: TextVariant;
+  /** Displays one line of text on as many rows as it needs. */
+  shouldWrap?: boolean;
+  onSubmitEditing?(): void;
+};
 
 const styles = StyleSheet.create({
   // The caret and the frame of TextField indicate the focus.
@@ -19,9 +25,15 @@ const styles = StyleSheet.create({
 });
 
 /** A themed input without a frame. Inside a sheet it makes the sheet avoid the keyboard. */
-export function TextInput({ label, variant = 'body', style, ...props }: TextInputProps): ReactNode {
+export function TextInput({ label, variant = 'body', shouldWrap, style, ...props }: TextInputProps): ReactNode {
   const colors = useColors();
   const Input = (use(IsInSheetContext) ? BottomSheetTextInput : NativeTextInput) as ComponentType<InputProps>;
+  function changeWrappedText(text: string): void {
+    const isReturnKey = text.replace('\n', '') === props.value;
+    if (isReturnKey) props.onSubmitEditing?.();
+    else props.onChangeText?.(splitLines(text).join(' '));
+  }
+
   return (
     <Input
       aria-label={label}
@@ -29,6 +41,7 @@ export function TextInput({ label, variant = 'body', style, ...props }: TextInpu
       placeholderTextColor={colors['secondary-color']}
       cursorColor={colors.accent}
       {...props}
+      {...(shouldWrap && { multiline: true, submitBehavior: 'submit', onChangeText: changeWrappedText })}
       style={[
         styles.input,
         TEXT_STYLES[variant],

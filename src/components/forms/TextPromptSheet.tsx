@@ -40,6 +40,7 @@ export function TextPromptSheet({
           hint={v.is(schema, '') ? strings.common.optional : undefined}
           placeholder={placeholder}
           multiline={isMultiline}
+          shouldWrap={!isMultiline}
           onSubmitEditing={isMultiline ? undefined : submit}
           autoFocus
         />

@@ -58,6 +58,7 @@ export function ToastHost(): ReactNode {
     <Toast position={hasOpenSheet ? 'top-center' : 'bottom-center'}>
       <Toast.Viewport
         portalToRoot={false}
+        {...(hasOpenSheet ? { top: 0 } : { bottom: 0 })}
         width={toastWidth}
         offset={{ top: insets.top + SPACE.sm, bottom: bottomOffset, left: sideOffset, right: sideOffset }}
       >

@@ -8,6 +8,7 @@ import { FONT_ASSETS } from '@/theme/typography';
 import { AppNavigator } from './AppNavigator';
 import { AppProviders } from './AppProviders';
 import { FaultScreen } from './FaultScreen';
+import { RenderErrorBoundary } from './RenderErrorBoundary';
 import { useStoreInitialization } from './useStoreInitialization';
 
 void preventAutoHideAsync();
@@ -32,9 +33,11 @@ export function AppLayout(): ReactNode {
     return <FaultScreen {...describeFault(initialization.error)} onRetry={retry} />;
   return (
     <StoreContext value={initialization.store}>
-      <AppProviders>
-        <AppNavigator />
-      </AppProviders>
+      <RenderErrorBoundary>
+        <AppProviders>
+          <AppNavigator />
+        </AppProviders>
+      </RenderErrorBoundary>
     </StoreContext>
   );
 }

@@ -5,15 +5,7 @@ import { Screen } from '@/components/screen/Screen';
 import { strings } from '@/i18n/strings';
 
 /** Depends on neither the store nor the navigator, so it renders when they cannot. */
-export function FaultScreen({
-  title,
-  body,
-  onRetry,
-}: {
-  title: string;
-  body: string;
-  onRetry(): Promise<void>;
-}): ReactNode {
+export function FaultScreen({ title, body, onRetry }: { title: string; body: string; onRetry(): unknown }): ReactNode {
   return (
     <DesignSystemProvider>
       <Screen>

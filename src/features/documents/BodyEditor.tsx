@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { FieldError } from '@/components/forms/FieldError';
@@ -14,14 +14,13 @@ import { FormattingBar } from './FormattingBar';
 
 const styles = StyleSheet.create({ input: { flex: 1, paddingVertical: SPACE.md } });
 
-export function BodyEditor({
-  form,
-  shouldFocus,
-}: {
+type BodyEditorProps = {
   form: SchemaForm<DocumentInput>;
+  inputRef: RefObject<NativeTextInput | null>;
   shouldFocus: boolean;
-}): ReactNode {
-  const inputRef = useRef<NativeTextInput>(null);
+};
+
+export function BodyEditor({ form, inputRef, shouldFocus }: BodyEditorProps): ReactNode {
   const selectionRef = useRef<TextSelection | null>(null);
   // The selection is controlled only from a format until the next change, because control during typing moves the caret.
   const [requestedSelection, setRequestedSelection] = useState<TextSelection>();

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { IconButton } from '@/components/controls/IconButton';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { TextField } from '@/components/forms/TextField';
@@ -18,6 +19,7 @@ import { BodyPreview } from './BodyPreview';
 import { ItemPickerSheet } from './ItemPickerSheet';
 import { LinkedItemChip } from './LinkedItemChip';
 
+const TITLE_STYLE = { maxHeight: 128 };
 const MODES = ['edit', 'preview'] as const;
 
 type DocumentEditorProps = { documentId: string; initialValues: DocumentInput; isNew: boolean };
@@ -30,6 +32,7 @@ export function DocumentEditor({ documentId, initialValues, isNew }: DocumentEdi
   const form = useSchemaForm(documentInputSchema, initialValues);
   const [mode, setMode] = useState<(typeof MODES)[number]>(initialValues.body.trim() === '' ? 'edit' : 'preview');
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const bodyInputRef = useRef<TextInput>(null);
   const text = strings.documents;
 
   function openSheet(type: OpenSheet['type']): void {
@@ -65,13 +68,20 @@ export function DocumentEditor({ documentId, initialValues, isNew }: DocumentEdi
           placeholder={text.titleField}
           appearance="plain"
           variant="heading"
+          shouldWrap
+          onSubmitEditing={() => bodyInputRef.current?.focus()}
+          style={TITLE_STYLE}
         />
         <Row justifyContent="space-between" gap="md">
           <LinkedItemChip form={form} onPress={() => openSheet('link')} />
           <Autosave form={form} documentId={documentId} isNew={isNew} isSuspended={sheet?.type === 'delete'} />
         </Row>
       </Column>
-      {mode === 'edit' ? <BodyEditor form={form} shouldFocus={isNew} /> : <BodyPreview form={form} />}
+      {mode === 'edit' ? (
+        <BodyEditor form={form} inputRef={bodyInputRef} shouldFocus={isNew} />
+      ) : (
+        <BodyPreview form={form} />
+      )}
 
       {sheet?.type === 'menu' && (
         <MenuSheet

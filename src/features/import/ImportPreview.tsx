@@ -35,6 +35,10 @@ export function ImportPreview({ source, initialMonitorId, onChangeSource }: Impo
   const plan = result.data?.plan ?? null;
   const isPlanCurrent = isEqual(result.data?.options, options);
 
+  // Without a selected monitor, the plan may have found one by its name.
+  const displayedOptions =
+    isPlanCurrent && plan?.type === 'monitorEntries' ? { ...options, monitorId: plan.monitor.id } : options;
+
   async function importPlan(confirmedPlan: ImportPlan): Promise<void> {
     await runWithProgress((onProgress) => importRecords(confirmedPlan, onProgress));
     showToast(text.done(describeCount(confirmedPlan)));
@@ -71,7 +75,7 @@ export function ImportPreview({ source, initialMonitorId, onChangeSource }: Impo
               <ImportOptionFields
                 format={source.format}
                 ambiguities={ambiguities}
-                options={options}
+                options={displayedOptions}
                 onChange={setOptions}
               />
             }

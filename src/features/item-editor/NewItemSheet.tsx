@@ -67,7 +67,7 @@ export function NewItemSheet({ defaults, onClose }: { defaults: NewItemDefaults;
             variant="heading"
             placeholder={text.titlePlaceholders[lane]}
             enterKeyHint="done"
-            submitBehavior="submit"
+            shouldWrap
             onSubmitEditing={() => save()}
             autoFocus
           />

@@ -41,7 +41,7 @@ export function ItemFields({
         label={text.title}
         placeholder={text.titlePlaceholders[lane]}
         enterKeyHint="next"
-        submitBehavior="submit"
+        shouldWrap
         onSubmitEditing={() => notesRef.current?.focus()}
         autoFocus={title === ''}
       />
