@@ -1,8 +1,8 @@
-import { TextInput } from 'react-native';
 import type { AppServices } from '@/services/appServices';
 import { deviceServices } from '@/services/deviceServices';
 import { createDevServices, type DevOptions } from '../devServices';
 import { browserFiles, browserPreRestoreBackup } from './browserFiles';
+import { emulateNativeBehavior } from './emulateNativeBehavior';
 import { instrumentConnection } from './instrumentConnection';
 import { simulateFontScale } from './simulateFontScale';
 
@@ -32,8 +32,7 @@ function focusElement(view: unknown): void {
 }
 
 export function createBrowserServices(defaults: DevOptions): AppServices {
-  // react-native-web lacks this function, which the bottom sheet's text input calls on blur.
-  TextInput.State.currentlyFocusedInput ??= () => document.activeElement as never;
+  emulateNativeBehavior();
 
   const fontScale = Number(readOption('fontScale') ?? 1);
   if (fontScale !== 1) simulateFontScale(fontScale);
