@@ -10,6 +10,8 @@ const DOUBLE_TAP_RADIUS = 30;
 /** A larger step makes the gesture handlers miss the start of a gesture. */
 const GESTURE_STEP_PX = 8;
 const FRAME_DURATION_MS = 16;
+/** A swipe starts this far from the edge, between the drag handles and the floating button. */
+const SWIPE_MARGIN_PX = 90;
 
 type Name = string | RegExp;
 type Point = { x: number; y: number };
@@ -142,7 +144,8 @@ export class AppDriver {
 
   async startSwipe(title: string, distance: number) {
     const { y } = await this.getCenter(this.getRow(title));
-    return this.startTouch({ x: this.page.viewportSize().width / 2 - 20, y }, { x: distance, y: 0 });
+    const x = distance > 0 ? SWIPE_MARGIN_PX : this.page.viewportSize().width - SWIPE_MARGIN_PX;
+return this.startTouch({ x, y }, { x: distance, y: 0 });
   }
 
   async swipe(title: string, direction: 'left' | 'right') {

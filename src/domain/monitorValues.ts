@@ -10,6 +10,8 @@ export type MonitorEntryChange = { entry: MonitorEntry; change: number | null };
 export const CHART_RANGES = ['quarter', 'year', 'all'] as const;
 export type ChartRange = (typeof CHART_RANGES)[number];
 
+export const DEFAULT_CHART_RANGE: ChartRange = 'quarter';
+
 /** A range ends at `lastValueDate`, so that a monitor without recent values still has a chart. */
 export function getChartStartDate(range: ChartRange, lastValueDate: LocalDate): LocalDate {
   if (range === 'all') return MIN_LOCAL_DATE;

@@ -14,24 +14,30 @@ function useStableQuery<Data>(query: Query<Data>): Query<Data> {
   return query;
 }
 
+/** Watches `query` without reading it. A screen calls it to start the read of a child that mounts later. */
+export function useWatchedQuery(query: Query<unknown>): void {
+  const { watchQuery } = useActions();
+  const stableQuery = useStableQuery(query);
+  // A layout effect starts the read before the first paint.
+  useLayoutEffect(() => watchQuery(stableQuery), [watchQuery, stableQuery]);
+}
+
 /** Watches `query` and renders again only when the result of `select` changes. */
 export function useQuerySelector<Data, Selection>(
   query: Query<Data>,
   select: (data: Data) => Selection,
 ): QueryResult<Selection> {
-  const { watchQuery, reloadQuery, loadNextPage } = useActions();
-  const stableQuery = useStableQuery(query);
-  // A layout effect starts the read before the first paint.
-  useLayoutEffect(() => watchQuery(stableQuery), [watchQuery, stableQuery]);
+  const { reloadQuery, loadNextPage } = useActions();
+  useWatchedQuery(query);
 
   const queryState = useAppStore((state): QueryState<Selection> => {
-    const current = getQueryState(state, stableQuery);
+    const current = getQueryState(state, query);
     return current.status === 'loaded' ? { status: 'loaded', data: select(current.data) } : current;
   });
   return {
     ...queryState,
-    retry: () => reloadQuery(stableQuery.key),
-    loadNextPage: () => void loadNextPage(stableQuery.key),
+    retry: () => reloadQuery(query.key),
+    loadNextPage: () => void loadNextPage(query.key),
   };
 }
 

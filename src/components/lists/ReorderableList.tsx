@@ -1,13 +1,12 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
-import { strings } from '@/i18n/strings';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useServices } from '@/services/ServicesContext';
 import { SPACE } from '@/theme/tokens';
-import type { NamedAction } from '../controls/Pressable';
 import { runAction } from '../toast/runAction';
 import { DRAG_HANDLE_WIDTH, type RowControls } from './DragHandle';
-import { ReorderableRow } from './ReorderableRow';
+import { ReorderableRow, type ListController } from './ReorderableRow';
 import { useScrollProps, VIRTUALIZATION_PROPS } from './useScrollProps';
 
 /** The drag gesture listens only in the column of the handles, which leaves the rest to scrolling and swiping. */
@@ -15,6 +14,9 @@ const DRAG_AREA = { right: 0, width: DRAG_HANDLE_WIDTH + SPACE.lg };
 
 /** Below both platforms' scroll threshold, and above the movement of a tap on a button inside DRAG_AREA. */
 const DRAG_ACTIVATION_DISTANCE = 6;
+
+/** Settles in about 150 ms. The list reports a drop only after its spring has settled. */
+const DRAG_SPRING = { mass: 0.2, stiffness: 300, damping: 16, energyThreshold: 0.001 };
 
 type ReorderableListProps<Row> = {
   rows: Row[];
@@ -38,6 +40,11 @@ export function ReorderableList<Row extends { id: string }>({
 }: ReorderableListProps<Row>): ReactNode {
   const { playHaptic } = useServices();
   const isOrderFromDragRef = useRef(false);
+  const moveRow = useStableCallback(onMove);
+  const controller = useMemo<ListController>(
+    () => ({ moveRow, isOrderFromDrag: () => isOrderFromDragRef.current }),
+    [moveRow],
+  );
 
   function handleDragEnd({ from, to }: { from: number; to: number }): void {
     if (from === to) return;
@@ -51,20 +58,11 @@ export function ReorderableList<Row extends { id: string }>({
     isOrderFromDragRef.current = false;
   }, [rows]);
 
-  function listMoveActions(index: number): NamedAction[] {
-    return [
-      { label: strings.common.moveUp, toIndex: index - 1 },
-      { label: strings.common.moveDown, toIndex: index + 1 },
-    ]
-      .filter(({ toIndex }) => toIndex >= 0 && toIndex < rows.length)
-      .map(({ label, toIndex }) => ({ label, run: () => onMove(index, toIndex) }));
-  }
-
-  function renderItem({ item, getIndex, drag, isActive }: RenderItemParams<Row>): ReactNode {
-    const index = getIndex() ?? 0;
+  function renderItem({ item, ...dragProps }: RenderItemParams<Row>): ReactNode {
+    const index = dragProps.getIndex() ?? 0;
     return (
-      <ReorderableRow index={index} isLifted={isActive} isOrderFromDrag={() => isOrderFromDragRef.current}>
-        {renderRow(item, index, { startDrag: drag, moveActions: listMoveActions(index) })}
+      <ReorderableRow {...dragProps} index={index} isLast={item === rows.at(-1)} list={controller}>
+        {(controls) => renderRow(item, index, controls)}
       </ReorderableRow>
     );
   }
@@ -82,6 +80,7 @@ export function ReorderableList<Row extends { id: string }>({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      animationConfig={DRAG_SPRING}
       dragHitSlop={DRAG_AREA}
       automaticallyAdjustKeyboardInsets
       containerStyle={styles.container}

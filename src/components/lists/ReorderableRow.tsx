@@ -1,36 +1,71 @@
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+import { useLayoutEffect, useMemo, useRef, type ReactNode } from 'react';
+import type { RenderItemParams } from 'react-native-draggable-flatlist';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { strings } from '@/i18n/strings';
 import { ANIMATION_DURATION_MS } from '@/theme/tokens';
+import type { RowControls } from './DragHandle';
 
 const LIFTED_SCALE = 1.03;
 const TIMING = { duration: ANIMATION_DURATION_MS };
 
-type ReorderableRowProps = {
-  index: number;
-  isLifted: boolean;
+/** Has a stable identity, so that a change of the list does not change the controls of its rows. */
+export type ListController = {
+  moveRow(fromIndex: number, toIndex: number): unknown;
   /** True while the current order is the result of a drag, which has already moved the rows visually. */
   isOrderFromDrag(): boolean;
-  children: ReactNode;
+};
+
+type ReorderableRowProps = Pick<RenderItemParams<unknown>, 'drag' | 'getIndex' | 'isActive'> & {
+  index: number;
+  isLast: boolean;
+  list: ListController;
+  children(controls: RowControls): ReactNode;
 };
 
 /** Lifts a dragged row, and slides a row into position when its index changes for another reason. */
-export function ReorderableRow({ index, isLifted, isOrderFromDrag, children }: ReorderableRowProps): ReactNode {
+export function ReorderableRow({
+  index,
+  isLast,
+  isActive,
+  drag,
+  getIndex,
+  list,
+  children,
+}: ReorderableRowProps): ReactNode {
   const previousIndexRef = useRef(index);
   const offsetInRows = useSharedValue(0);
+  const scale = useSharedValue(1);
+  const isFirst = index === 0;
 
   useLayoutEffect(() => {
     const direction = Math.sign(previousIndexRef.current - index);
     previousIndexRef.current = index;
-    if (direction !== 0 && !isOrderFromDrag())
-      offsetInRows.set(withSequence(withTiming(direction, { duration: 0 }), withTiming(0, TIMING)));
-  }, [index, isOrderFromDrag, offsetInRows]);
+    if (direction === 0 || list.isOrderFromDrag()) return;
+    offsetInRows.set(direction);
+    offsetInRows.set(withTiming(0, TIMING));
+  }, [index, list, offsetInRows]);
+
+  useLayoutEffect(() => {
+    if (!isActive) return undefined;
+    scale.set(withTiming(LIFTED_SCALE, TIMING));
+    return () => scale.set(withTiming(1, TIMING));
+  }, [isActive, scale]);
 
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: `${offsetInRows.get() * 100}%` as const },
-      { scale: withTiming(isLifted ? LIFTED_SCALE : 1, TIMING) },
-    ],
+    transform: [{ translateY: `${offsetInRows.get() * 100}%` as const }, { scale: scale.get() }],
   }));
 
-  return <Animated.View style={animatedStyle}>{children}</Animated.View>;
+  const controls = useMemo<RowControls>(() => {
+    function moveBy(offset: number): unknown {
+      const currentIndex = getIndex() ?? 0;
+      return list.moveRow(currentIndex, currentIndex + offset);
+    }
+    const moveActions = [
+      !isFirst && { label: strings.common.moveUp, run: () => moveBy(-1) },
+      !isLast && { label: strings.common.moveDown, run: () => moveBy(1) },
+    ];
+    return { startDrag: drag, moveActions: moveActions.filter((action) => action !== false) };
+  }, [drag, getIndex, isFirst, isLast, list]);
+
+  return <Animated.View style={animatedStyle}>{children(controls)}</Animated.View>;
 }

@@ -1,12 +1,12 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useServices } from '@/services/ServicesContext';
 import { ANIMATION_DURATION_MS } from '@/theme/tokens';
 
 type SheetController = {
   sheetRef: RefObject<BottomSheet | null>;
-  /** Has a stable identity and calls the latest `onCancel`. It has no effect after the sheet unmounts. */
   requestCancel(): void;
   /** The sheet's `onClose`. While the component is mounted, only a downward drag closes the sheet. */
   handleClose(): void;
@@ -18,16 +18,8 @@ type SheetController = {
 export function useSheetController(onCancel: () => void): SheetController {
   const { addBackListener } = useServices();
   const sheetRef = useRef<BottomSheet>(null);
-  const onCancelRef = useRef<(() => void) | null>(null);
   const [dragCloseCount, setDragCloseCount] = useState(0);
-  const requestCancel = useCallback(() => onCancelRef.current?.(), []);
-
-  useLayoutEffect(() => {
-    onCancelRef.current = onCancel;
-    return () => {
-      onCancelRef.current = null;
-    };
-  }, [onCancel]);
+  const requestCancel = useStableCallback(onCancel);
 
   // A sheet avoids only a keyboard that one of its own fields opened.
   useLayoutEffect(() => {

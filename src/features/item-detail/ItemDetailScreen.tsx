@@ -6,18 +6,20 @@ import { NavigationBar } from '@/components/screen/NavigationBar';
 import { RecordScreen } from '@/components/screen/RecordScreen';
 import { Text } from '@/components/Text';
 import type { Item } from '@/domain/item';
+import { DEFAULT_CHART_RANGE } from '@/domain/monitorValues';
 import { getIds } from '@/domain/ordering';
 import { useItemActions } from '@/features/item-actions/ItemActionsContext';
-import { combineResults, useQuery, useQuerySelector } from '@/hooks/useQuery';
+import { combineResults, useQuery, useQuerySelector, useWatchedQuery } from '@/hooks/useQuery';
 import { strings } from '@/i18n/strings';
 import { navigateBack } from '@/services/navigation';
-import { createChecklistQuery, createItemDetailQuery } from '@/state/queries/itemQueries';
+import { createChartValuesQuery, createChecklistQuery, createItemDetailQuery } from '@/state/queries/itemQueries';
 import { DetailSections } from './DetailSections';
 import { StatusButtons } from './StatusButtons';
 
 export function ItemDetailScreen({ itemId }: { itemId: string }): ReactNode {
   const { openSheet } = useItemActions();
   const [isTitleScrolledOut, setIsTitleScrolledOut] = useState(false);
+  useWatchedQuery(createChartValuesQuery(itemId, DEFAULT_CHART_RANGE));
   const result = combineResults(
     useQuery(createItemDetailQuery(itemId)),
     useQuerySelector(createChecklistQuery(itemId), getIds),

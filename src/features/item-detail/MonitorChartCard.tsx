@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/lists/RowGroup';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { Text } from '@/components/Text';
 import { subtractDecimals } from '@/domain/decimal';
-import { CHART_RANGES, type ChartRange, type DatedValue } from '@/domain/monitorValues';
+import { CHART_RANGES, DEFAULT_CHART_RANGE, type DatedValue } from '@/domain/monitorValues';
 import { describeValue } from '@/features/item-summary/descriptions';
 import { MonitorValue } from '@/features/item-summary/MonitorValue';
 import { useQueryWithPreviousData } from '@/hooks/useQuery';
@@ -18,7 +18,7 @@ import { createChartValuesQuery } from '@/state/queries/itemQueries';
 
 export function MonitorChartCard({ itemId, valueUnit }: { itemId: string; valueUnit: string }): ReactNode {
   const formatter = useFormatter();
-  const [range, setRange] = useState<ChartRange>('quarter');
+  const [range, setRange] = useState(DEFAULT_CHART_RANGE);
   // A new range or a reload creates new value objects, which clears the selection.
   const [touchedValue, setTouchedValue] = useState<DatedValue>();
   const result = useQueryWithPreviousData(createChartValuesQuery(itemId, range));

@@ -1,32 +1,37 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ChipGroup, type ChipOption } from '@/components/controls/ChipGroup';
-import { NO_FILTER, type ItemFilter } from '@/domain/item';
+import type { LeisureCategory } from '@/domain/entities';
+import { NO_FILTER, type ItemFilter, type Lane } from '@/domain/item';
 import { strings } from '@/i18n/strings';
-import type { LaneOverview } from '@/state/queries/laneQueries';
 import { SPACE } from '@/theme/tokens';
 
-type FilterBarProps = { overview: LaneOverview; selectedFilter: ItemFilter; onSelect(filter: ItemFilter): void };
+type FilterBarProps = {
+  lane: Lane;
+  categories?: LeisureCategory[];
+  selectedFilter: ItemFilter;
+  onSelect(filter: ItemFilter): void;
+};
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
 });
 
-function listFilters(overview: LaneOverview): ChipOption<ItemFilter>[] {
-  if (overview.lane === 'obligation') {
+function listFilters(lane: Lane, categories: LeisureCategory[] = []): ChipOption<ItemFilter>[] {
+  if (lane === 'obligation') {
     return [
       { label: strings.lanes.filterMine, value: { type: 'requestor', hasRequestor: false } },
       { label: strings.lanes.filterOthers, value: { type: 'requestor', hasRequestor: true } },
     ];
   }
-  if (overview.lane !== 'leisure') return [];
-  const categories = [...overview.categories, { id: null, name: strings.items.noCategory }];
-  return categories.map(({ id, name }) => ({ label: name, value: { type: 'category', categoryId: id } }));
+  if (lane !== 'leisure') return [];
+  const options = [...categories, { id: null, name: strings.items.noCategory }];
+  return options.map(({ id, name }) => ({ label: name, value: { type: 'category', categoryId: id } }));
 }
 
-export function FilterBar({ overview, selectedFilter, onSelect }: FilterBarProps): ReactNode {
-  const filters = listFilters(overview);
+export function FilterBar({ lane, categories, selectedFilter, onSelect }: FilterBarProps): ReactNode {
+  const filters = listFilters(lane, categories);
   if (filters.length === 0) return null;
   return (
     <ScrollView

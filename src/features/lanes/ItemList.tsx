@@ -3,7 +3,7 @@ import type { RowControls } from '@/components/lists/DragHandle';
 import { ReorderableList } from '@/components/lists/ReorderableList';
 import { EmptyState } from '@/components/screen/EmptyState';
 import { QueryContent } from '@/components/screen/QueryContent';
-import type { ItemFilter, ItemListId } from '@/domain/item';
+import { isActiveProject, type ItemFilter, type ItemListId } from '@/domain/item';
 import { getIds, moveElement } from '@/domain/ordering';
 import { useQuery } from '@/hooks/useQuery';
 import { strings } from '@/i18n/strings';
@@ -15,7 +15,7 @@ import { ItemRow } from './ItemRow';
 type ItemListProps = { listId: ItemListId; filter: ItemFilter; onClearFilter(): void; footer: ReactElement | null };
 
 function renderRow(item: ItemSummary, index: number, controls: RowControls): ReactNode {
-  return <ItemRow item={item} index={index} controls={controls} />;
+  return <ItemRow item={item} rank={isActiveProject(item) ? index : undefined} controls={controls} />;
 }
 
 export function ItemList({ listId, filter, onClearFilter, footer }: ItemListProps): ReactNode {

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pressable } from '@/components/controls/Pressable';
 import { GradientCard } from '@/components/GradientCard';
@@ -7,7 +8,6 @@ import { DragHandle, type RowControls } from '@/components/lists/DragHandle';
 import { SwipeableRow } from '@/components/lists/SwipeableRow';
 import type { SwipeAction } from '@/components/lists/SwipeBackground';
 import { isChecklistDone } from '@/domain/checklist';
-import { isActiveProject } from '@/domain/item';
 import { ActivateButton } from '@/features/item-actions/ActivateButton';
 import { CompleteButton } from '@/features/item-actions/CompleteButton';
 import { useItemActions } from '@/features/item-actions/ItemActionsContext';
@@ -19,7 +19,8 @@ import { SPACE } from '@/theme/tokens';
 import { ItemRowContent } from './ItemRowContent';
 import { MonitorRowFooter } from './MonitorRowFooter';
 
-type ItemRowProps = { item: ItemSummary; index: number; controls: RowControls };
+/** `rank` is set for an active project. */
+type ItemRowProps = { item: ItemSummary; rank?: number; controls: RowControls };
 
 const styles = StyleSheet.create({
   content: { flex: 1, minHeight: 56, justifyContent: 'center', paddingLeft: SPACE.lg, paddingVertical: 14 },
@@ -27,10 +28,10 @@ const styles = StyleSheet.create({
   contentAboveFooter: { paddingBottom: SPACE.xs },
 });
 
-export function ItemRow({ item, index, controls }: ItemRowProps): ReactNode {
+/** A reload creates new item objects, so the props are compared by deep equality. */
+export const ItemRow = memo(function ItemRow({ item, rank, controls }: ItemRowProps): ReactNode {
   const { openSheet } = useItemActions();
   const isCompact = useIsCompact();
-  const rank = isActiveProject(item) ? index : undefined;
   const isPrimary = rank === 0;
   const Surface = isPrimary ? GradientCard : Card;
 
@@ -90,4 +91,4 @@ export function ItemRow({ item, index, controls }: ItemRowProps): ReactNode {
       </Surface>
     </SwipeableRow>
   );
-}
+}, isEqual);

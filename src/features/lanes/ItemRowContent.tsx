@@ -1,5 +1,4 @@
-import isEqual from 'fast-deep-equal';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Badge, type BadgeProps } from '@/components/Badge';
 import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
@@ -60,14 +59,8 @@ function getCaption(item: ItemSummary, formatter: Formatter): string {
   );
 }
 
-/** `rank` is set for an active project. A reload creates new objects, so the props are compared by deep equality. */
-export const ItemRowContent = memo(function ItemRowContent({
-  item,
-  rank,
-}: {
-  item: ItemSummary;
-  rank?: number;
-}): ReactNode {
+/** `rank` is set for an active project. */
+export function ItemRowContent({ item, rank }: { item: ItemSummary; rank?: number }): ReactNode {
   const formatter = useFormatter();
   if (item.lane === 'project' && rank !== undefined) {
     const caption =
@@ -99,4 +92,4 @@ export const ItemRowContent = memo(function ItemRowContent({
       )}
     </Row>
   );
-}, isEqual);
+}

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { LANE_ICONS } from '@/components/Icon';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { TitledScreen } from '@/components/screen/TitledScreen';
-import type { ItemStatus, Lane } from '@/domain/item';
+import { NO_FILTER, type ItemStatus, type Lane } from '@/domain/item';
 import { SearchButton } from '@/features/search/SearchButton';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery, useWatchedQuery } from '@/hooks/useQuery';
 import { strings } from '@/i18n/strings';
-import { createLaneOverviewQuery, type LaneOverview } from '@/state/queries/laneQueries';
+import { createItemListQuery, createLaneOverviewQuery, type LaneOverview } from '@/state/queries/laneQueries';
 import { LaneTabs } from './LaneTabs';
 
 function describeLane(overview: LaneOverview): string {
@@ -24,6 +24,7 @@ function describeLane(overview: LaneOverview): string {
 }
 
 export function LaneScreen({ lane, initialStatus }: { lane: Lane; initialStatus?: ItemStatus }): ReactNode {
+  useWatchedQuery(createItemListQuery({ lane, status: initialStatus ?? 'active' }, NO_FILTER));
   const result = useQuery(createLaneOverviewQuery(lane));
   return (
     <Theme name={lane}>

@@ -65,7 +65,12 @@ export function LaneTabs({
         />
       ) : (
         <>
-          <FilterBar overview={overview} selectedFilter={filter} onSelect={setFilter} />
+          <FilterBar
+            lane={lane}
+            categories={overview.lane === 'leisure' ? overview.categories : undefined}
+            selectedFilter={filter}
+            onSelect={setFilter}
+          />
           <ItemList
             listId={{ lane, status }}
             filter={filter}
