@@ -14,6 +14,16 @@ test.describe('a double tap', () => {
     await expect(app.getByRole('tab', 'Backlog 1')).toBeVisible();
   });
 
+  test('on Save adds one monitor entry', async ({ app }) => {
+    await app.launch('/items/smoke-alarm', SAMPLE);
+    await app.tap('Add entry');
+
+    await app.doubleTap(app.getButton('Save'));
+    await app.restart();
+
+    await expect(app.getRow('Checked')).toHaveCount(1);
+  });
+
   test('on Activate does not activate the row that moves up', async ({ app }) => {
     await app.launch('/lanes/leisure', SAMPLE);
     await app.selectTab('Backlog');

@@ -14,7 +14,7 @@ export const TYPICAL_SIZE = {
   longDocumentLength: 2000,
 };
 
-export type DatasetSize = typeof TYPICAL_SIZE;
+type DatasetSize = typeof TYPICAL_SIZE;
 
 export const LARGE_SIZE: DatasetSize = {
   historyDayCount: 3650,

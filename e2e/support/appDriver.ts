@@ -22,7 +22,7 @@ export type LaunchOptions = {
   sqlFault?: { pattern: string; mode: 'reject' | 'hang' };
 };
 
-export function getFixturePath(name: string) {
+function getFixturePath(name: string) {
   return path.join(__dirname, '../../test/fixtures', name);
 }
 
@@ -145,7 +145,7 @@ export class AppDriver {
   async startSwipe(title: string, distance: number) {
     const { y } = await this.getCenter(this.getRow(title));
     const x = distance > 0 ? SWIPE_MARGIN_PX : this.page.viewportSize().width - SWIPE_MARGIN_PX;
-return this.startTouch({ x, y }, { x: distance, y: 0 });
+    return this.startTouch({ x, y }, { x: distance, y: 0 });
   }
 
   async swipe(title: string, direction: 'left' | 'right') {

@@ -12,4 +12,4 @@ function findChromium() {
   return executablePath;
 }
 
-module.exports = { launchOptions: { executablePath: findChromium() } };
+exports.launchOptions = { executablePath: findChromium() };

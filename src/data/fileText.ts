@@ -11,7 +11,7 @@ export function getBaseName(fileName: string): string {
   return fileName.replace(/\.\w{1,8}$/, '').trim();
 }
 
-export function assertWithinSizeLimit(byteCount: number, maxMegabytes: number): void {
+function assertWithinSizeLimit(byteCount: number, maxMegabytes: number): void {
   if (byteCount > maxMegabytes * BYTES_PER_MEGABYTE) throw new FileError({ code: 'tooLarge', maxMegabytes });
 }
 

@@ -18,7 +18,7 @@ import { toLocalDate, type LocalDate, type Timestamp } from './localDate';
 export type RecordContext<Entity> = { id: string; itemId: string; stored: Entity | undefined; now: Date };
 
 /** Returns `date` at the local time of day of `now`, so that entries of one date keep their order of entry. */
-export function getLoggedAt(date: LocalDate, now: Date): Timestamp {
+function getLoggedAt(date: LocalDate, now: Date): Timestamp {
   if (date === toLocalDate(now)) return now.toISOString();
   const instant = parseISO(date);
   instant.setHours(now.getHours(), now.getMinutes(), now.getSeconds(), now.getMilliseconds());

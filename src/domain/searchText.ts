@@ -1,6 +1,6 @@
 import { collapseWhitespace } from './text';
 
-export type TextSegment = { text: string; isMatch: boolean };
+type TextSegment = { text: string; isMatch: boolean };
 
 const MAX_TERM_COUNT = 12;
 const SNIPPET_PREFIX_LENGTH = 28;

@@ -12,7 +12,7 @@ import type { MutationContext } from './mutation';
 
 export const ACTIVE_PROJECTS: ItemListId<'project'> = { lane: 'project', status: 'active' };
 
-export type ActiveCapacity = { activeCount: number; activeProjectLimit: number };
+type ActiveCapacity = { activeCount: number; activeProjectLimit: number };
 
 function isSameList(left: ItemListId | null, right: ItemListId): boolean {
   return left?.lane === right.lane && left.status === right.status;

@@ -1,8 +1,8 @@
 import { toUtcFields } from '@/domain/localDate';
 import type { DatedValue } from '@/domain/monitorValues';
 
-export type Point = { x: number; y: number };
-export type ValueAxis = { min: number; middle: number; max: number };
+type Point = { x: number; y: number };
+type ValueAxis = { min: number; middle: number; max: number };
 type PlotArea = { width: number; height: number; padding: number };
 
 const STEP_MULTIPLIERS = [1, 2, 2.5, 5, 10, 20];

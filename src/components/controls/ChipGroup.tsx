@@ -6,7 +6,7 @@ import { ChipButton } from './ChipButton';
 
 export type ChipOption<Value> = { label: string; value: Value; icon?: IconName; isLabelHidden?: boolean };
 
-export type ChipGroupProps<Value> = {
+type ChipGroupProps<Value> = {
   name: string;
   options: ChipOption<Value>[];
   selectedValue: Value;

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-export const DOUBLE_TAP_TIMEOUT_MS = 300;
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 const DOUBLE_TAP_RADIUS = 24;
 
 /** The coordinates are undefined for a screen reader activation. */
@@ -8,26 +8,22 @@ type Tap = { controlId: string; pageX: number | undefined; pageY: number | undef
 
 type DoubleTapGuard = { isDoubleTap(tap: Tap): boolean; recordTap(tap: Tap): void };
 
+function isSameTarget(first: Tap, second: Tap): boolean {
+  const distance = Math.hypot(Number(first.pageX) - Number(second.pageX), Number(first.pageY) - Number(second.pageY));
+  return first.controlId === second.controlId || distance < DOUBLE_TAP_RADIUS;
+}
+
 /**
  * One guard serves all controls, because the second tap can hit a different control: the next row of a list, or a
  * button of the sheet or screen that the first tap opened.
  */
 export function createDoubleTapGuard(): DoubleTapGuard {
-  let lastTap: Tap | null = null;
-  let timeoutId: ReturnType<typeof setTimeout> | undefined;
-
+  const recentTaps = new Set<Tap>();
   return {
-    isDoubleTap({ controlId, pageX = NaN, pageY = NaN }) {
-      if (lastTap === null) return false;
-      const distance = Math.hypot(pageX - (lastTap.pageX ?? NaN), pageY - (lastTap.pageY ?? NaN));
-      return controlId === lastTap.controlId || distance < DOUBLE_TAP_RADIUS;
-    },
+    isDoubleTap: (tap) => [...recentTaps].some((recentTap) => isSameTarget(tap, recentTap)),
     recordTap(tap) {
-      lastTap = tap;
-      clearTimeout(timeoutId);
-      timeoutId = setTimeout(() => {
-        lastTap = null;
-      }, DOUBLE_TAP_TIMEOUT_MS);
+      recentTaps.add(tap);
+      setTimeout(() => recentTaps.delete(tap), DOUBLE_TAP_TIMEOUT_MS);
     },
   };
 }

@@ -8,7 +8,7 @@ import { FieldError } from './FieldError';
 import { FieldLabel } from './FieldLabel';
 import { TextInput, type TextInputProps } from './TextInput';
 
-export type TextFieldProps<Values extends FieldValues, Output> = TextInputProps & {
+type TextFieldProps<Values extends FieldValues, Output> = TextInputProps & {
   control: Control<Values, unknown, Output>;
   /** The path of a string value. */
   name: FieldPath<Values>;

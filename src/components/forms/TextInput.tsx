@@ -20,6 +20,8 @@ export type TextInputProps = Omit<InputProps, 'onSubmitEditing'> & {
 const styles = StyleSheet.create({
   // The caret and the frame of TextField indicate the focus.
   input: { minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  // On iOS a line height displaces the text of a single-line input.
+  singleLine: { lineHeight: undefined },
   multiline: { textAlignVertical: 'top' },
   rightToLeft: { textAlign: 'right' },
 });
@@ -46,7 +48,7 @@ export function TextInput({ label, variant = 'body', shouldWrap, style, ...props
         styles.input,
         TEXT_STYLES[variant],
         { color: colors.color },
-        props.multiline && styles.multiline,
+        props.multiline || shouldWrap ? styles.multiline : styles.singleLine,
         isRightToLeft(props.value ?? '') && styles.rightToLeft,
         style,
       ]}

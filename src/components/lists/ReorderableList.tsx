@@ -1,10 +1,12 @@
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useServices } from '@/services/ServicesContext';
 import { SPACE } from '@/theme/tokens';
 import { runAction } from '../toast/runAction';
+import { ROW_ENTERING, ROW_EXITING } from './AnimatedCell';
 import { DRAG_HANDLE_WIDTH, type RowControls } from './DragHandle';
 import { ReorderableRow, type ListController } from './ReorderableRow';
 import { useScrollProps, VIRTUALIZATION_PROPS } from './useScrollProps';
@@ -68,22 +70,26 @@ export function ReorderableList<Row extends { id: string }>({
   }
 
   return (
-    <DraggableFlatList
-      {...VIRTUALIZATION_PROPS}
-      {...useScrollProps()}
-      data={rows}
-      keyExtractor={({ id }) => id}
-      renderItem={renderItem}
-      onDragBegin={() => playHaptic('impact')}
-      onDragEnd={handleDragEnd}
-      onEndReached={onEndReached}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
-      animationConfig={DRAG_SPRING}
-      dragHitSlop={DRAG_AREA}
-      automaticallyAdjustKeyboardInsets
-      containerStyle={styles.container}
-    />
+    <LayoutAnimationConfig skipEntering skipExiting>
+      <DraggableFlatList
+        {...VIRTUALIZATION_PROPS}
+        {...useScrollProps()}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        onDragBegin={() => playHaptic('impact')}
+        onDragEnd={handleDragEnd}
+        onEndReached={onEndReached}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
+        animationConfig={DRAG_SPRING}
+        dragHitSlop={DRAG_AREA}
+        automaticallyAdjustKeyboardInsets
+        itemEnteringAnimation={ROW_ENTERING}
+        itemExitingAnimation={ROW_EXITING}
+        containerStyle={styles.container}
+      />
+    </LayoutAnimationConfig>
   );
 }

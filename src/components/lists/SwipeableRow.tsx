@@ -39,6 +39,7 @@ export function SwipeableRow({ rightSwipe, leftSwipe, borderRadius, children }: 
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => {
+      'worklet';
       const previousOffset = offset.get();
       offset.set(translationX);
       if (Math.sign(translationX) !== Math.sign(previousOffset)) scheduleOnRN(setDirection, Math.sign(translationX));
@@ -46,6 +47,7 @@ export function SwipeableRow({ rightSwipe, leftSwipe, borderRadius, children }: 
         scheduleOnRN(playHaptic, 'selection');
     })
     .onEnd(({ translationX }, isReleased) => {
+      'worklet';
       if (isReleased && Math.abs(translationX) >= ACTION_THRESHOLD) scheduleOnRN(runSwipeAction, translationX);
       offset.set(
         withTiming(0, { duration: ANIMATION_DURATION_MS }, (isFinished) => {
@@ -55,7 +57,12 @@ export function SwipeableRow({ rightSwipe, leftSwipe, borderRadius, children }: 
     });
 
   return (
-    <View testID="list-row" style={{ marginBottom: SPACE['card-gap'] }}>
+    <View
+      testID="list-row"
+      // Taking the responder ends the pressed state of the row's content.
+      onMoveShouldSetResponderCapture={() => direction !== 0}
+      style={{ marginBottom: SPACE['card-gap'] }}
+    >
       {direction !== 0 && (
         <SwipeBackground
           action={direction > 0 ? rightSwipe : leftSwipe}

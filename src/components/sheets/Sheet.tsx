@@ -2,14 +2,14 @@ import BottomSheet, { BottomSheetScrollView, type BottomSheetBackdropProps } fro
 import { Portal } from '@gorhom/portal';
 import { Theme, useThemeName } from '@tamagui/core';
 import { useCallback, useId, useLayoutEffect, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '@/theme/tokens';
 import { useColors } from '@/theme/useColors';
 import { Column } from '../layout';
 import { useOverlayState } from '../overlayStore';
-import { IsInSheetContext } from './IsInSheetContext';
 import { SheetBackdrop } from './SheetBackdrop';
+import { SheetContent } from './SheetContent';
 import { useSheetController } from './useSheetController';
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
@@ -38,7 +38,7 @@ function renderHandle(): ReactNode {
 
 /** A bottom sheet that opens when it mounts and closes when it unmounts. */
 export function Sheet({ name, onCancel, children }: SheetProps): ReactNode {
-  const { sheetRef, requestCancel, handleClose, handleUnmount } = useSheetController(onCancel);
+  const { isReady, sheetRef, requestCancel, handleClose, handleUnmount } = useSheetController(onCancel);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const themeName = useThemeName();
@@ -46,7 +46,6 @@ export function Sheet({ name, onCancel, children }: SheetProps): ReactNode {
 
   const sheetId = useId();
   const addSheet = useOverlayState((state) => state.addSheet);
-  const isTopmost = useOverlayState((state) => state.sheetIds.at(-1) === sheetId);
   useLayoutEffect(() => addSheet(sheetId), [addSheet, sheetId]);
 
   const renderBackdrop = useCallback(
@@ -54,6 +53,7 @@ export function Sheet({ name, onCancel, children }: SheetProps): ReactNode {
     [requestCancel],
   );
 
+  if (!isReady) return null;
   return (
     <Portal name={sheetId} handleOnUnmount={handleUnmount}>
       <BottomSheet
@@ -78,26 +78,11 @@ export function Sheet({ name, onCancel, children }: SheetProps): ReactNode {
         }}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            aria-label={name}
-            aria-modal={isTopmost}
-            aria-hidden={!isTopmost}
-            onAccessibilityEscape={requestCancel}
-          >
-            <IsInSheetContext value>
-              <Theme name={themeName}>
-                <Column
-                  gap="lg"
-                  paddingHorizontal="xl"
-                  paddingTop="xs"
-                  paddingBottom={Math.max(insets.bottom, SPACE.lg)}
-                >
-                  {children}
-                </Column>
-              </Theme>
-            </IsInSheetContext>
-          </View>
+          <Theme name={themeName}>
+            <SheetContent sheetId={sheetId} name={name} onCancel={requestCancel}>
+              {children}
+            </SheetContent>
+          </Theme>
         </BottomSheetScrollView>
       </BottomSheet>
     </Portal>

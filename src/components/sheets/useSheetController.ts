@@ -1,11 +1,13 @@
 import type BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useServices } from '@/services/ServicesContext';
 import { ANIMATION_DURATION_MS } from '@/theme/tokens';
 
 type SheetController = {
+  isReady: boolean;
   sheetRef: RefObject<BottomSheet | null>;
   requestCancel(): void;
   /** The sheet's `onClose`. While the component is mounted, only a downward drag closes the sheet. */
@@ -19,11 +21,12 @@ export function useSheetController(onCancel: () => void): SheetController {
   const { addBackListener } = useServices();
   const sheetRef = useRef<BottomSheet>(null);
   const [dragCloseCount, setDragCloseCount] = useState(0);
+  const [isReady, setIsReady] = useState(() => !KeyboardController.isVisible());
   const requestCancel = useStableCallback(onCancel);
 
-  // A sheet avoids only a keyboard that one of its own fields opened.
+  // A sheet avoids only a keyboard that opens after it has mounted, so it waits for an open keyboard to close.
   useLayoutEffect(() => {
-    Keyboard.dismiss();
+    void KeyboardController.dismiss().then(() => setIsReady(true));
     return () => Keyboard.dismiss();
   }, []);
 
@@ -36,6 +39,7 @@ export function useSheetController(onCancel: () => void): SheetController {
   }, [dragCloseCount]);
 
   return {
+    isReady,
     sheetRef,
     requestCancel,
     handleClose() {

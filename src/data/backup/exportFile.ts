@@ -13,7 +13,7 @@ import {
   type ExportContent,
 } from './exportSchema';
 
-export type ParsedExport = { exportedAt: Timestamp; dataset: Dataset };
+type ParsedExport = { exportedAt: Timestamp; dataset: Dataset };
 
 function findLastEntries(entries: MonitorEntry[]): Map<string, MonitorEntry> {
   const lastEntryByItemId = new Map<string, MonitorEntry>();

@@ -56,6 +56,11 @@ export function parseDateText(text: string): DateCandidates | null {
   return hasMonthName ? { dayFirst: anyDate, monthFirst: anyDate, time } : { dayFirst, monthFirst, time };
 }
 
+export function isAmbiguousDate(text: string): boolean {
+  const candidates = parseDateText(text);
+  return candidates?.dayFirst !== candidates?.monthFirst;
+}
+
 /** Returns the order under which more of `dates` are valid, or null when they are ambiguous. */
 export function inferDateOrder(dates: DateCandidates[]): DateOrder | null {
   if (dates.every(({ dayFirst, monthFirst }) => dayFirst === monthFirst)) return 'dayFirst';

@@ -15,6 +15,7 @@ const changeDelimiter = (delimiter) => (text) => Papa.unparse(Papa.parse(text, {
 const VARIANTS = {
   'a byte order mark': (text) => `\uFEFF${text}`,
   'CRLF line ends': (text) => text.replaceAll('\n', '\r\n'),
+  'a code fence': (text) => ['```csv', text, '```'].join('\n'),
   semicolons: changeDelimiter(';'),
   tabs: changeDelimiter('\t'),
   'an upper-case header': (text) => text.replace(/^.*(TYPE|Title|Date,).*$/m, (header) => header.toUpperCase()),

@@ -30,6 +30,9 @@ type HeaderMatch = { format: HeaderFormat; header: TableRow; sample: TableSample
 /** A row above a header with more cells than this is data, not a title or a `key,value` line. */
 const MAX_PREAMBLE_CELL_COUNT = 2;
 
+/** Text copied from a chat or a Markdown document is often inside a code fence. */
+const CODE_FENCE_PATTERN = /^```\w*\s*$/;
+
 function getHeaderFormat(row: TableRow): HeaderFormat | null {
   if (hasColumns(row, ['list name', 'title', 'status'])) return 'tickTick';
   if (findTitleColumnIndex(getColumnNames(row)) !== -1) return 'spreadsheet';
@@ -55,7 +58,8 @@ function listHeaderMatches(samples: TableSample[]): HeaderMatch[] {
 
 /** Determines the format from the content. Pasted text is a file with an empty name. Rejects with FileError. */
 export async function readImportFile(file: ReadableFile): Promise<ImportSource> {
-  const text = splitLines(await readFileText(file, MAX_IMPORT_MEGABYTES)).join('\n');
+  const lines = splitLines(await readFileText(file, MAX_IMPORT_MEGABYTES));
+  const text = lines.map((line) => (CODE_FENCE_PATTERN.test(line) ? '' : line)).join('\n');
   if (text.trim() === '') throw new FileError({ code: 'empty' });
   if (/^\s*(\[\s*)?\{\s*"/.test(text)) throw new FileError({ code: 'jsonImport' });
 

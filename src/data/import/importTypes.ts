@@ -2,6 +2,7 @@ import type { ChecklistEntry, MonitorEntry } from '@/domain/entities';
 import type { SkippedRow } from '@/domain/fileProblems';
 import type { ItemContent } from '@/domain/item';
 import type { Timestamp } from '@/domain/localDate';
+import type { ValueColumn } from './monitorTable';
 
 export type ImportedChecklistEntry = Pick<ChecklistEntry, 'text' | 'state'> & { stateChangedAt?: Timestamp | null };
 
@@ -26,3 +27,9 @@ export type MonitorImportPlan = {
 };
 
 export type ImportPlan = ItemImportPlan | MonitorImportPlan;
+
+/** Each property is present when the source does not settle it. A string is an example of an ambiguous cell. */
+export type Ambiguities = { valueColumns?: ValueColumn[]; dateText?: string; numberText?: string };
+
+/** `plan` is null until the options answer every ambiguity. */
+export type ImportResult = { plan: ImportPlan | null; ambiguities?: Ambiguities };

@@ -60,6 +60,7 @@ it.each([
   ['1 234,5', 1234.5],
   ['−3,5', -3.5],
   ['72.4 kg', 72.4],
+  ['1.2345E+03', 1234.5],
   ['0', 0],
 ])('reads the value %s', async (cell, expected) => {
   expect(await listValues([`2026-01-01;${cell}`])).toEqual([expected]);

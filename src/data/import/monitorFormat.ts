@@ -4,8 +4,15 @@ import { MAX_LENGTHS } from '@/domain/fieldSchemas';
 import type { SkipReason } from '@/domain/fileProblems';
 import { toLocalDate, type LocalDate } from '@/domain/localDate';
 import { collapseWhitespace, truncateText } from '@/domain/text';
-import { inferDateOrder, parseDateText, parseTimeText, type DateCandidates, type DateOrder } from './dateText';
-import type { ImportedMonitorEntry, MonitorImportPlan } from './importTypes';
+import {
+  inferDateOrder,
+  isAmbiguousDate,
+  parseDateText,
+  parseTimeText,
+  type DateCandidates,
+  type DateOrder,
+} from './dateText';
+import type { Ambiguities, ImportedMonitorEntry, ImportResult, MonitorImportPlan } from './importTypes';
 import type { MonitorTable, ValueColumn } from './monitorTable';
 import { inferDecimalSeparator, parseNumberText, toNumber, type NumberText } from './numberText';
 import { getRowText, skipRow, type TableRow } from './table';
@@ -17,9 +24,6 @@ export type MonitorImportOptions = {
   dateOrder: DateOrder | null;
   decimalSeparator: DecimalSeparator | null;
 };
-
-/** Each property is present when the table does not settle it. A string is an example of an ambiguous cell. */
-export type Ambiguities = { valueColumns?: ValueColumn[]; dateText?: string; numberText?: string };
 
 type ParsedRow = TableRow & { date: DateCandidates | null; valueCell: string; number: NumberText | null };
 
@@ -69,13 +73,12 @@ function describeMonitor(
   };
 }
 
-/** `plan` is null until `options` answers every ambiguity. */
 export function parseMonitorEntries(
   table: MonitorTable,
   sourceName: string,
   options: MonitorImportOptions,
   now: Date,
-): { plan: MonitorImportPlan | null; ambiguities: Ambiguities } {
+): ImportResult {
   const { valueColumns, dateColumnIndex } = table;
   const ambiguities: Ambiguities = valueColumns.length > 1 ? { valueColumns } : {};
   const column =
@@ -96,7 +99,7 @@ export function parseMonitorEntries(
   const inferredOrder = inferDateOrder(rows.flatMap(({ date }) => date ?? []));
   const inferredSeparator = inferDecimalSeparator(numbers);
   if (inferredOrder === null)
-    ambiguities.dateText = rows.find(({ date }) => date?.dayFirst !== date?.monthFirst)?.cells[dateColumnIndex];
+    ambiguities.dateText = rows.map(({ cells }) => cells[dateColumnIndex] ?? '').find(isAmbiguousDate);
   if (inferredSeparator === null)
     ambiguities.numberText = numbers.find(({ digits }) => hasAmbiguousSeparator(digits))?.digits;
 

@@ -1,11 +1,11 @@
 import type { Lane } from '@/domain/item';
 import type { ImportSource } from './importSource';
-import type { ImportPlan } from './importTypes';
+import type { ImportPlan, ImportResult } from './importTypes';
 import { parseList } from './listFormat';
-import { parseMonitorEntries, type Ambiguities, type MonitorImportOptions } from './monitorFormat';
+import { parseMonitorEntries, type MonitorImportOptions } from './monitorFormat';
 import { parseSpreadsheet } from './spreadsheetFormat';
 import { parseTickTick } from './tickTickFormat';
-import { parseTodoist } from './todoistFormat';
+import { parseTodoistObligations, parseTodoistProject } from './todoistFormat';
 
 export type ImportOptions = MonitorImportOptions & { lane: Lane };
 
@@ -17,17 +17,15 @@ export const DEFAULT_IMPORT_OPTIONS: ImportOptions = {
   decimalSeparator: null,
 };
 
-/** `plan` is null until `options` answers every element of `ambiguities`. */
-export type ImportPreviewData = { plan: ImportPlan | null; ambiguities?: Ambiguities };
-
-export function planImport(source: ImportSource, options: ImportOptions, now: Date): ImportPreviewData {
+export function planImport(source: ImportSource, options: ImportOptions, now: Date): ImportResult {
   switch (source.format) {
     case 'list':
       return { plan: parseList(source.text, options.lane, now) };
     case 'spreadsheet':
       return { plan: parseSpreadsheet(source.columnNames, source.rows, options.lane) };
     case 'todoist':
-      return { plan: parseTodoist(source.rows, source.name, options.lane === 'obligation' ? 'obligation' : 'project') };
+      if (options.lane === 'obligation') return parseTodoistObligations(source.rows, options.dateOrder);
+      return { plan: parseTodoistProject(source.rows, source.name) };
     case 'tickTick':
       return { plan: parseTickTick(source.rows, now) };
     case 'monitorEntries':

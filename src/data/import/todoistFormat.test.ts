@@ -34,11 +34,15 @@ it('makes an obligation of each top-level task', async () => {
   ]);
 });
 
-it.each(['6 Mar', 'tomorrow', '03/04/2027'])(
-  'keeps the incomplete or ambiguous date "%s" as a note',
-  async (dateText) => {
-    expect(await listItems('obligation', `TYPE,CONTENT,INDENT,DATE\ntask,Dig,,${dateText}`)).toMatchObject([
-      { content: { dueDate: null, notes: `Date: ${dateText}` } },
-    ]);
-  },
-);
+it('asks for the order of an ambiguous due date', async () => {
+  expect(await planFile('Pond.csv', 'TYPE,CONTENT,DATE\ntask,Dig,03/04/2027', { lane: 'obligation' })).toEqual({
+    plan: null,
+    ambiguities: { dateText: '03/04/2027' },
+  });
+});
+
+it.each(['6 Mar', 'tomorrow'])('keeps the incomplete date "%s" as a note', async (dateText) => {
+  expect(await listItems('obligation', `TYPE,CONTENT,INDENT,DATE\ntask,Dig,,${dateText}`)).toMatchObject([
+    { content: { dueDate: null, notes: `Date: ${dateText}` } },
+  ]);
+});

@@ -1,12 +1,10 @@
 import type { SkippedRow } from '@/domain/fileProblems';
 import type { LocalDate } from '@/domain/localDate';
 import { strings } from '@/i18n/strings';
-import { inferDateOrder, parseDateText } from './dateText';
+import { inferDateOrder, isAmbiguousDate, parseDateText, type DateOrder } from './dateText';
 import { addChecklistEntry, createSourceItem, formatFields, toImportedItem, type SourceItem } from './importedItem';
-import type { ItemImportPlan } from './importTypes';
+import type { ImportResult, ItemImportPlan } from './importTypes';
 import { skipRow, type NamedRow } from './table';
-
-export type TodoistLane = 'project' | 'obligation';
 
 type TodoistTask = { row: NamedRow; sectionName: string; comments: string[] };
 
@@ -54,29 +52,23 @@ function toProject(tasks: TodoistTask[], projectName: string): SourceItem[] {
   return tasks.length === 0 ? [] : [project];
 }
 
-function toObligations(tasks: TodoistTask[]): SourceItem[] {
-  const allDates = tasks.flatMap(({ row }) =>
-    DATE_COLUMN_NAMES.flatMap((name) => parseDateText(row.getCell(name)) ?? []),
-  );
-  const dateOrder = inferDateOrder(allDates);
-
-  function findDueDate(row: NamedRow): { date: LocalDate; omittedColumn?: string } | null {
-    for (const columnName of DATE_COLUMN_NAMES) {
-      const candidates = parseDateText(row.getCell(columnName));
-      if (candidates === null || (dateOrder === null && candidates.dayFirst !== candidates.monthFirst)) continue;
-      const date = candidates[dateOrder ?? 'dayFirst'];
-      // A time of day has no field, so a cell that has one also stays in the notes.
-      if (date !== null) return { date, omittedColumn: candidates.time === null ? columnName : undefined };
-    }
-    return null;
+function findDueDate(row: NamedRow, dateOrder: DateOrder): { date: LocalDate; omittedColumn?: string } | null {
+  for (const columnName of DATE_COLUMN_NAMES) {
+    const candidates = parseDateText(row.getCell(columnName));
+    const date = candidates?.[dateOrder];
+    // A time of day has no field, so a cell that has one also stays in the notes.
+    if (date) return { date, omittedColumn: candidates.time === null ? columnName : undefined };
   }
+  return null;
+}
 
+function toObligations(tasks: TodoistTask[], dateOrder: DateOrder): SourceItem[] {
   const obligations: SourceItem[] = [];
   for (const task of tasks) {
     const text = task.row.getCell('content');
     const parent = Number(task.row.getCell('indent')) > 1 ? obligations.at(-1) : undefined;
     if (parent === undefined) {
-      const due = findDueDate(task.row);
+      const due = findDueDate(task.row, dateOrder);
       obligations.push({
         ...createSourceItem(task.row.line, text),
         notes: [describeTask(task, due?.omittedColumn)],
@@ -90,8 +82,21 @@ function toObligations(tasks: TodoistTask[]): SourceItem[] {
 }
 
 /** `sourceName` is the file name without its extension. Todoist may append the project's id to it in brackets. */
-export function parseTodoist(rows: NamedRow[], sourceName: string, lane: TodoistLane): ItemImportPlan {
+export function parseTodoistProject(rows: NamedRow[], sourceName: string): ItemImportPlan {
   const { tasks, skippedRows } = collectTasks(rows);
-  const items = lane === 'project' ? toProject(tasks, sourceName.replace(/\s\[\w+\]$/, '')) : toObligations(tasks);
-  return { type: 'items', items: items.map((item) => toImportedItem(item, lane)), skippedRows };
+  const projects = toProject(tasks, sourceName.replace(/\s\[\w+\]$/, ''));
+  return { type: 'items', items: projects.map((item) => toImportedItem(item, 'project')), skippedRows };
+}
+
+/** `chosenDateOrder` applies when no date of the file settles the order. */
+export function parseTodoistObligations(rows: NamedRow[], chosenDateOrder: DateOrder | null): ImportResult {
+  const { tasks, skippedRows } = collectTasks(rows);
+  const dateCells = tasks.flatMap(({ row }) => DATE_COLUMN_NAMES.map(row.getCell));
+  const inferredOrder = inferDateOrder(dateCells.flatMap((cell) => parseDateText(cell) ?? []));
+  const ambiguities = inferredOrder === null ? { dateText: dateCells.find(isAmbiguousDate) } : {};
+  const dateOrder = inferredOrder ?? chosenDateOrder;
+  if (dateOrder === null) return { plan: null, ambiguities };
+
+  const items = toObligations(tasks, dateOrder).map((item) => toImportedItem(item, 'obligation'));
+  return { plan: { type: 'items', items, skippedRows }, ambiguities };
 }

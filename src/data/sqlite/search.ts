@@ -6,7 +6,7 @@ import { selectItems } from './itemRows';
 
 const CHILD_TABLES = ['checklistEntries', 'activityLogs', 'learnings'] as const;
 
-export type MatchSource = 'notes' | 'requestor' | 'objectives' | (typeof CHILD_TABLES)[number];
+type MatchSource = 'notes' | 'requestor' | 'objectives' | (typeof CHILD_TABLES)[number];
 type SourceText = { source: MatchSource; text: string };
 
 /** `snippet` is null when the title contains every term. */

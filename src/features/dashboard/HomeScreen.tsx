@@ -30,6 +30,11 @@ export function HomeScreen(): ReactNode {
   const text = strings.dashboard;
   return (
     <Screen>
+      {result.status === 'failed' && (
+        <Column paddingHorizontal="lg">
+          <DashboardToolbar />
+        </Column>
+      )}
       <QueryContent result={result}>
         {([week, due]) => (
           <VirtualizedColumn>

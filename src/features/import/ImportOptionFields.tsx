@@ -4,7 +4,7 @@ import { FieldLabel } from '@/components/forms/FieldLabel';
 import { LANE_ICONS } from '@/components/Icon';
 import { Column } from '@/components/layout';
 import type { ImportSource } from '@/data/import/importSource';
-import type { Ambiguities } from '@/data/import/monitorFormat';
+import type { Ambiguities } from '@/data/import/importTypes';
 import type { ImportOptions } from '@/data/import/planImport';
 import { LANES } from '@/domain/item';
 import { useQuery } from '@/hooks/useQuery';

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import isEqual from 'fast-deep-equal';
-import { useId, useState, type ReactNode } from 'react';
+import { useId, useRef, useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/Button';
+import { LeaveGuard } from '@/components/forms/LeaveGuard';
 import { QueryContent } from '@/components/screen/QueryContent';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { TitledScreen } from '@/components/screen/TitledScreen';
@@ -19,7 +20,12 @@ import { useActions } from '@/state/StoreContext';
 import { ImportOptionFields } from './ImportOptionFields';
 import { PlanList } from './PlanList';
 
-type ImportPreviewProps = { source: ImportSource; initialMonitorId: string | null; onChangeSource(): void };
+type ImportPreviewProps = {
+  source: ImportSource;
+  initialMonitorId: string | null;
+  hasPastedText: boolean;
+  onChangeSource(): void;
+};
 
 const text = strings.import;
 
@@ -27,11 +33,17 @@ function describeCount(plan: ImportPlan): string {
   return plan.type === 'items' ? text.itemCount(plan.items.length) : text.entryCount(plan.entries.length);
 }
 
-export function ImportPreview({ source, initialMonitorId, onChangeSource }: ImportPreviewProps): ReactNode {
+export function ImportPreview({
+  source,
+  initialMonitorId,
+  hasPastedText,
+  onChangeSource,
+}: ImportPreviewProps): ReactNode {
   const { importRecords } = useActions();
   const { fraction, runWithProgress } = useProgress();
   const [options, setOptions] = useState<ImportOptions>({ ...DEFAULT_IMPORT_OPTIONS, monitorId: initialMonitorId });
   const result = useQueryWithPreviousData(createImportPreviewQuery(useId(), source, options));
+  const isImportedRef = useRef(false);
   const plan = result.data?.plan ?? null;
   const isPlanCurrent = isEqual(result.data?.options, options);
 
@@ -41,6 +53,7 @@ export function ImportPreview({ source, initialMonitorId, onChangeSource }: Impo
 
   async function importPlan(confirmedPlan: ImportPlan): Promise<void> {
     await runWithProgress((onProgress) => importRecords(confirmedPlan, onProgress));
+    isImportedRef.current = true;
     showToast(text.done(describeCount(confirmedPlan)));
     if (confirmedPlan.type === 'items') router.replace(`/lanes/${confirmedPlan.items[0]?.content.lane}?status=backlog`);
     else if (confirmedPlan.monitor.id === null) router.replace('/lanes/monitor?status=backlog');
@@ -84,6 +97,7 @@ export function ImportPreview({ source, initialMonitorId, onChangeSource }: Impo
       </QueryContent>
       <ScreenFooter>{renderConfirmButton()}</ScreenFooter>
       {fraction !== null && <ProgressSheet title={text.inProgress} fraction={fraction} />}
+      <LeaveGuard isEnabled={hasPastedText} canLeave={() => isImportedRef.current} />
     </TitledScreen>
   );
 }

@@ -34,7 +34,14 @@ export function ImportScreen({ monitorId }: { monitorId?: string }): ReactNode {
   const text = strings.import;
 
   if (state.status === 'parsed')
-    return <ImportPreview source={state.content} initialMonitorId={monitorId ?? null} onChangeSource={reset} />;
+    return (
+      <ImportPreview
+        source={state.content}
+        initialMonitorId={monitorId ?? null}
+        hasPastedText={hasPastedText}
+        onChangeSource={reset}
+      />
+    );
   return (
     <TitledScreen title={text.title} subtitle={text.subtitle}>
       <ScrollColumn>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ListRow } from '@/components/lists/ListRow';
 import { renderCardRows } from '@/components/lists/renderCardRows';
 import { SectionHeader } from '@/components/lists/SectionHeader';
@@ -11,18 +11,22 @@ import { joinDetails } from '@/i18n/phrases';
 import { strings } from '@/i18n/strings';
 import { ImportedItemRow } from './ImportedItemRow';
 
+const FIRST_PAGE_ROW_COUNT = 200;
+
 /** The skipped rows come first, so that a long list of records does not hide them. */
 export function PlanList({ plan, header }: { plan: ImportPlan | null; header: ReactElement }): ReactNode {
+  const [rowLimit, setRowLimit] = useState(FIRST_PAGE_ROW_COUNT);
   const text = strings.import;
   const skippedRows = plan?.skippedRows ?? [];
   const recordCount = plan ? countPlannedRecords(plan) : 0;
+  const recordLimit = Math.max(0, rowLimit - skippedRows.length);
   const newMonitorTitle = plan?.type === 'monitorEntries' && plan.monitor.id === null && plan.monitor.title;
   return (
-    <VirtualizedColumn>
+    <VirtualizedColumn onEndReached={() => setRowLimit(rowLimit * 2)}>
       {header}
       {skippedRows.length > 0 && <SectionHeader title={text.skipped} hint={String(skippedRows.length)} />}
       {renderCardRows(
-        skippedRows.map((row, index) => (
+        skippedRows.slice(0, rowLimit).map((row, index) => (
           <ListRow
             key={index}
             title={<Text numberOfLines={2}>{row.text}</Text>}
@@ -34,14 +38,18 @@ export function PlanList({ plan, header }: { plan: ImportPlan | null; header: Re
           />
         )),
       )}
-      {recordCount > 0 && <SectionHeader title={text.toAdd} hint={joinDetails(newMonitorTitle, String(recordCount))} />}
+      {recordCount > 0 && recordLimit > 0 && (
+        <SectionHeader title={text.toAdd} hint={joinDetails(newMonitorTitle, String(recordCount))} />
+      )}
       {plan?.type === 'items' &&
-        renderCardRows(plan.items.map((item, index) => <ImportedItemRow key={index} {...item} />))}
+        renderCardRows(
+          plan.items.slice(0, recordLimit).map((item, index) => <ImportedItemRow key={index} {...item} />),
+        )}
       {plan?.type === 'monitorEntries' &&
         renderCardRows(
-          plan.entries.map((entry) => (
-            <MonitorEntryRow key={entry.line} entry={entry} valueUnit={plan.monitor.valueUnit} />
-          )),
+          plan.entries
+            .slice(0, recordLimit)
+            .map((entry) => <MonitorEntryRow key={entry.line} entry={entry} valueUnit={plan.monitor.valueUnit} />),
         )}
     </VirtualizedColumn>
   );

@@ -1,25 +1,31 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/controls/Button';
 import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
+import { DiscardSheet } from '@/components/sheets/DiscardSheet';
 import { useQuery } from '@/hooks/useQuery';
 import { strings } from '@/i18n/strings';
 import { useActions } from '@/state/StoreContext';
 import { createDraftQuery } from './draftQuery';
 
-/** Offers the draft that existed at launch. Drafts that are written later are never offered. */
+/** Offers the draft that existed at launch. It needs a decision, because the next editor overwrites the draft. */
 export function DraftRecoverySheet({ onResume }: { onResume(): void }): ReactNode {
   const { saveItemDraft } = useActions();
-  const { data: draft = null } = useQuery(createDraftQuery('launch'));
-  const [isDismissed, setIsDismissed] = useState(false);
-  if (draft === null || isDismissed) return null;
+  const { data: draft } = useQuery(createDraftQuery('launch'));
+  const [stage, setStage] = useState<'offer' | 'discard' | 'decided'>('offer');
+  if (!draft || stage === 'decided') return null;
 
   function resumeDraft(): void {
-    setIsDismissed(true);
+    setStage('decided');
     onResume();
     router.navigate('/draft');
   }
 
+  function discardDraft(): Promise<void> {
+    setStage('decided');
+    return saveItemDraft(null);
+  }
+
+  if (stage === 'discard') return <DiscardSheet onConfirm={discardDraft} onCancel={resumeDraft} />;
   return (
     <ConfirmSheet
       icon="create"
@@ -27,14 +33,8 @@ export function DraftRecoverySheet({ onResume }: { onResume(): void }): ReactNod
       body={strings.editor.draftBody(draft.title.trim())}
       confirmLabel={strings.editor.resumeDraft}
       onConfirm={resumeDraft}
-      cancelLabel={strings.editor.postponeDraft}
-      onCancel={() => setIsDismissed(true)}
-    >
-      <Button
-        label={strings.common.discard}
-        variant="neutral"
-        onPress={() => saveItemDraft(null).then(() => setIsDismissed(true))}
-      />
-    </ConfirmSheet>
+      cancelLabel={strings.common.discard}
+      onCancel={() => setStage('discard')}
+    />
   );
 }

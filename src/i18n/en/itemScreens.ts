@@ -41,7 +41,6 @@ export const editor = {
   draftBody: (title: string): string =>
     title === '' ? 'You were editing an item when Twofold closed.' : `You were editing “${title}” when Twofold closed.`,
   resumeDraft: 'Continue editing',
-  postponeDraft: 'Not now',
   missingDraft: 'This draft is gone',
 };
 

@@ -1,5 +1,6 @@
 import type { ImportSource } from '@/data/import/importSource';
-import { planImport, type ImportOptions, type ImportPreviewData } from '@/data/import/planImport';
+import type { ImportResult } from '@/data/import/importTypes';
+import { planImport, type ImportOptions } from '@/data/import/planImport';
 import { removeDuplicates } from '@/data/import/removeDuplicates';
 import type { Monitor } from '@/domain/item';
 import type { Query } from '../query';
@@ -10,7 +11,7 @@ export function createImportPreviewQuery(
   sourceId: string,
   source: ImportSource,
   options: ImportOptions,
-): Query<ImportPreviewData & { options: ImportOptions }> {
+): Query<ImportResult & { options: ImportOptions }> {
   return {
     key: `importPreview:${sourceId}:${JSON.stringify(options)}`,
     scopes: [],

@@ -4,7 +4,7 @@ import { toLocalDate } from '@/domain/localDate';
 import { countActiveDays, getMedianDayCount } from '@/domain/projectActivity';
 import { LANE_SCOPES, toPage, type Page, type Query } from '../query';
 
-export type InsightsData = {
+type InsightsData = {
   weeks: CompletionBucket[];
   completedProjectCount: number;
   medianActiveDayCount: number | null;

@@ -6,7 +6,7 @@ import { ACTIVE_PROJECTS } from '../itemWrites';
 import type { Query } from '../query';
 import { summarizeProjects, type ProjectSummary } from './itemSummaries';
 
-export type ActiveProjects = {
+type ActiveProjects = {
   /** In rank order. */
   projects: ProjectSummary[];
   activeProjectLimit: number;
