@@ -95,6 +95,16 @@ test('a drag reorders the checklist in the editor', async ({ app }) => {
   ]);
 });
 
+test('Return in a step of the editor moves the focus to a new step', async ({ app }) => {
+  await app.launch('/items/passport/edit', SAMPLE);
+  await app.getField('Step 1').press('End');
+
+  await app.page.keyboard.press('Enter');
+
+  await expect(app.getField('Step 2')).toBeFocused();
+  await expect(app.getField('Step 2')).toBeEmpty();
+});
+
 test('a vertical drag on a row scrolls the list', async ({ app }) => {
   await app.launch('/lanes/obligation', SAMPLE);
   await app.selectTab('Completed');
@@ -115,6 +125,15 @@ test('a swipe with the mouse does not also open the item', async ({ app, page })
   await app.closeSheetWith('Cancel');
 
   await expect(app.getByRole('heading', 'Obligations')).toBeVisible();
+});
+
+test('a long press on a checklist entry opens its menu without cycling it', async ({ app }) => {
+  await app.launch('/items/passport', SAMPLE);
+
+  await app.longPress(app.getByRole('checkbox', 'Fill in the form'));
+  await app.closeSheetWith('Cancel');
+
+  await expect(app.getByRole('checkbox', 'Fill in the form')).toBeChecked();
 });
 
 test('a touch on the chart shows the nearest value', async ({ app, page }) => {

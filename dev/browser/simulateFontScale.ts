@@ -5,6 +5,11 @@ const SCALED_ATTRIBUTE = 'data-font-scaled';
 /** Icons keep their size, and the labels inside rings and charts have a lower limit, as they do on a phone. */
 function getElementScale(element: HTMLElement, fontScale: number): number {
   if (getComputedStyle(element).fontFamily.includes('ionicons')) return 1;
+  const hasInheritedSize =
+    element.parentElement &&
+    element.matches('span') &&
+    getComputedStyle(element.parentElement).fontSize === getComputedStyle(element).fontSize;
+  if (hasInheritedSize) return 1;
   return element.closest('[role=img]') ? Math.min(fontScale, 1.2) : fontScale;
 }
 
@@ -15,7 +20,7 @@ export function simulateFontScale(fontScale: number): void {
 
   new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>(
-      `:is(div[dir=auto], h1, input, textarea):not([${SCALED_ATTRIBUTE}])`,
+      `:is(div[dir=auto], span[class*=r-], h1, input, textarea):not([${SCALED_ATTRIBUTE}])`,
     )) {
       const { fontSize, lineHeight } = getComputedStyle(element);
       const scale = getElementScale(element, fontScale);

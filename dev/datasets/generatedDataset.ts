@@ -105,7 +105,7 @@ function addCompletedItems(
     const remainingParentCount = remainingCount - Math.floor(remainingCount / LEISURE_INTERVAL);
     const options: ItemOptions<'project'> = {
       completedDaysAgo,
-      checklistEntries: generateArray(Math.ceil(missingChildCount / remainingParentCount), () => [
+      checklistEntries: generateArray(Math.round(missingChildCount / remainingParentCount), () => [
         createSentence(3),
         'done',
         completedDaysAgo,

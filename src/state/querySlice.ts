@@ -15,8 +15,8 @@ export type QuerySlice = QueryStoreState & {
   reloadQuery(key: string): Promise<void>;
   loadNextPage(key: string): Promise<void>;
   reloadScopes(scopes: Scope[] | 'all'): Promise<void>;
-  /** Changes loaded data ahead of a write. The reload after that write replaces it with the stored data. */
-  updateQueryData<Data>(query: Query<Data>, update: (data: Data) => Data): void;
+  /** Changes loaded data ahead of a write, whose reload then replaces it. Returns whether the data changed. */
+  updateQueryData<Data>(query: Query<Data>, update: (data: Data) => Data): boolean;
   /** Reads the clock again and reloads every watched query. */
   refreshTime(): Promise<void>;
 };
@@ -106,12 +106,13 @@ export function createQuerySlice(
     updateQueryData<Data>(query: Query<Data>, update: (data: Data) => Data) {
       const subscription = subscriptions.get(query.key);
       const queryState = getQueryState(store.getState(), query);
-      if (subscription === undefined || queryState.status !== 'loaded') return;
+      if (subscription === undefined || queryState.status !== 'loaded') return false;
       const data = update(queryState.data);
       // A write that does not affect this query will not reload it, so a load in progress must not be discarded.
-      if (isEqual(data, queryState.data)) return;
+      if (isEqual(data, queryState.data)) return false;
       subscription.version += 1;
       setQueryState(query.key, { status: 'loaded', data });
+      return true;
     },
 
     refreshTime() {

@@ -53,6 +53,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { background, foreground } = VARIANTS[variant];
   const { height, padding, iconSize, textVariant } = SIZES[size];
+  const framePadding = shouldGrow ? 'md' : padding;
   return (
     <Pressable
       onPress={onPress}
@@ -64,7 +65,7 @@ export function Button({
         justifyContent="center"
         gap={6}
         minHeight={height}
-        paddingHorizontal={variant === 'text' ? 'xs' : padding}
+        paddingHorizontal={variant === 'text' ? 'xs' : framePadding}
         paddingVertical="xs"
         borderRadius="full"
         backgroundColor={background}

@@ -43,7 +43,7 @@ export function ChipButton({
       <Row
         gap={6}
         minHeight={36}
-        paddingHorizontal={14}
+        paddingHorizontal={icon && !isLabelHidden ? 11 : 13}
         borderRadius="full"
         borderWidth={1}
         borderColor={isSelected ? 'accent-tint' : 'border-color'}

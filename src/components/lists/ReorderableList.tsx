@@ -1,12 +1,11 @@
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
-import { LayoutAnimationConfig } from 'react-native-reanimated';
+import { getIds } from '@/domain/ordering';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useServices } from '@/services/ServicesContext';
 import { SPACE } from '@/theme/tokens';
 import { runAction } from '../toast/runAction';
-import { ROW_ENTERING, ROW_EXITING } from './AnimatedCell';
 import { DRAG_HANDLE_WIDTH, type RowControls } from './DragHandle';
 import { ReorderableRow, type ListController } from './ReorderableRow';
 import { useScrollProps, VIRTUALIZATION_PROPS } from './useScrollProps';
@@ -42,6 +41,7 @@ export function ReorderableList<Row extends { id: string }>({
 }: ReorderableListProps<Row>): ReactNode {
   const { playHaptic } = useServices();
   const isOrderFromDragRef = useRef(false);
+  const [initialIds] = useState(() => new Set(getIds(rows)));
   const moveRow = useStableCallback(onMove);
   const controller = useMemo<ListController>(
     () => ({ moveRow, isOrderFromDrag: () => isOrderFromDragRef.current }),
@@ -63,33 +63,35 @@ export function ReorderableList<Row extends { id: string }>({
   function renderItem({ item, ...dragProps }: RenderItemParams<Row>): ReactNode {
     const index = dragProps.getIndex() ?? 0;
     return (
-      <ReorderableRow {...dragProps} index={index} isLast={item === rows.at(-1)} list={controller}>
+      <ReorderableRow
+        {...dragProps}
+        index={index}
+        isLast={item === rows.at(-1)}
+        shouldFadeIn={!initialIds.has(item.id)}
+        list={controller}
+      >
         {(controls) => renderRow(item, index, controls)}
       </ReorderableRow>
     );
   }
 
   return (
-    <LayoutAnimationConfig skipEntering skipExiting>
-      <DraggableFlatList
-        {...VIRTUALIZATION_PROPS}
-        {...useScrollProps()}
-        data={rows}
-        keyExtractor={({ id }) => id}
-        renderItem={renderItem}
-        onDragBegin={() => playHaptic('impact')}
-        onDragEnd={handleDragEnd}
-        onEndReached={onEndReached}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
-        animationConfig={DRAG_SPRING}
-        dragHitSlop={DRAG_AREA}
-        automaticallyAdjustKeyboardInsets
-        itemEnteringAnimation={ROW_ENTERING}
-        itemExitingAnimation={ROW_EXITING}
-        containerStyle={styles.container}
-      />
-    </LayoutAnimationConfig>
+    <DraggableFlatList
+      {...VIRTUALIZATION_PROPS}
+      {...useScrollProps()}
+      data={rows}
+      keyExtractor={({ id }) => id}
+      renderItem={renderItem}
+      onDragBegin={() => playHaptic('impact')}
+      onDragEnd={handleDragEnd}
+      onEndReached={onEndReached}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      animationConfig={DRAG_SPRING}
+      dragHitSlop={DRAG_AREA}
+      automaticallyAdjustKeyboardInsets
+      containerStyle={styles.container}
+    />
   );
 }

@@ -6,6 +6,8 @@ import { ANIMATION_DURATION_MS } from '@/theme/tokens';
 import type { RowControls } from './DragHandle';
 
 const LIFTED_SCALE = 1.03;
+/** About the height of a row. One distance for all rows keeps them from overlapping as they slide. */
+const SLIDE_DISTANCE = 64;
 const TIMING = { duration: ANIMATION_DURATION_MS };
 
 /** Has a stable identity, so that a change of the list does not change the controls of its rows. */
@@ -18,6 +20,7 @@ export type ListController = {
 type ReorderableRowProps = Pick<RenderItemParams<unknown>, 'drag' | 'getIndex' | 'isActive'> & {
   index: number;
   isLast: boolean;
+  shouldFadeIn: boolean;
   list: ListController;
   children(controls: RowControls): ReactNode;
 };
@@ -26,6 +29,7 @@ type ReorderableRowProps = Pick<RenderItemParams<unknown>, 'drag' | 'getIndex' |
 export function ReorderableRow({
   index,
   isLast,
+  shouldFadeIn,
   isActive,
   drag,
   getIndex,
@@ -33,17 +37,20 @@ export function ReorderableRow({
   children,
 }: ReorderableRowProps): ReactNode {
   const previousIndexRef = useRef(index);
-  const offsetInRows = useSharedValue(0);
+  const offset = useSharedValue(0);
   const scale = useSharedValue(1);
+  const opacity = useSharedValue(shouldFadeIn ? 0 : 1);
   const isFirst = index === 0;
+
+  useLayoutEffect(() => opacity.set(withTiming(1, TIMING)), [opacity]);
 
   useLayoutEffect(() => {
     const direction = Math.sign(previousIndexRef.current - index);
     previousIndexRef.current = index;
     if (direction === 0 || list.isOrderFromDrag()) return;
-    offsetInRows.set(direction);
-    offsetInRows.set(withTiming(0, TIMING));
-  }, [index, list, offsetInRows]);
+    offset.set(direction * SLIDE_DISTANCE);
+    offset.set(withTiming(0, TIMING));
+  }, [index, list, offset]);
 
   useLayoutEffect(() => {
     if (!isActive) return undefined;
@@ -52,13 +59,14 @@ export function ReorderableRow({
   }, [isActive, scale]);
 
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: `${offsetInRows.get() * 100}%` as const }, { scale: scale.get() }],
+    opacity: opacity.get(),
+    transform: [{ translateY: offset.get() }, { scale: scale.get() }],
   }));
 
   const controls = useMemo<RowControls>(() => {
-    function moveBy(offset: number): unknown {
+    function moveBy(indexDelta: number): unknown {
       const currentIndex = getIndex() ?? 0;
-      return list.moveRow(currentIndex, currentIndex + offset);
+      return list.moveRow(currentIndex, currentIndex + indexDelta);
     }
     const moveActions = [
       !isFirst && { label: strings.common.moveUp, run: () => moveBy(-1) },

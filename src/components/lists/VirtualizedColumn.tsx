@@ -22,7 +22,7 @@ function renderKeyboardAwareScrollView(props: ScrollViewProps): ReactElement<Scr
 /** A scrolling column that mounts only the children near the viewport. Each element of a child array is one row. */
 export function VirtualizedColumn({ children, hasTextFields, ...props }: VirtualizedColumnProps): ReactNode {
   return (
-    <LayoutAnimationConfig skipEntering skipExiting>
+    <LayoutAnimationConfig skipEntering>
       <FlatList
         CellRendererComponent={AnimatedCell}
         {...VIRTUALIZATION_PROPS}

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Dataset, MonitorEntry } from '@/domain/entities';
+import { ENTITY_NAMES, type Dataset, type MonitorEntry } from '@/domain/entities';
 import { FileError } from '@/domain/fileProblems';
 import { filterByLane, getCommonFields, LANES, type Item } from '@/domain/item';
 import type { Timestamp } from '@/domain/localDate';
@@ -85,31 +85,9 @@ export function parseExport(text: string): ParsedExport {
   const content = result.output;
   assertConsistency(content);
 
-  const {
-    settings,
-    leisureCategories,
-    checklistEntries,
-    activityLogs,
-    learnings,
-    monitorEntries,
-    activePeriods,
-    documents,
-  } = content;
-  const items = joinItemDetails(content);
-  return {
-    exportedAt: content.exportedAt,
-    dataset: {
-      settings,
-      leisureCategories,
-      items,
-      checklistEntries,
-      activityLogs,
-      learnings,
-      monitorEntries,
-      activePeriods,
-      documents,
-    },
-  };
+  const records = Object.fromEntries(ENTITY_NAMES.map((name) => [name, content[name]]));
+  const dataset = { ...records, items: joinItemDetails(content), settings: content.settings } as Dataset;
+  return { exportedAt: content.exportedAt, dataset };
 }
 
 export async function readExportFile(file: ReadableFile): Promise<ParsedExport> {

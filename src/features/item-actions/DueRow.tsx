@@ -28,7 +28,11 @@ export function DueRow({ item, dueStatus, hasCompleteButton }: DueItem & { hasCo
     <Theme name={item.lane}>
       <ListRow
         leading={<IconTile icon={LANE_ICONS[item.lane]} />}
-        title={item.title}
+        title={
+          <Text variant="label" numberOfLines={3}>
+            {item.title}
+          </Text>
+        }
         subtitle={
           <Text variant="caption">
             <Text variant="caption" isBold color={isLeisure ? 'accent' : tone}>

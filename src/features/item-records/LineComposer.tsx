@@ -58,6 +58,7 @@ export function LineComposer<Values extends FieldValues, Output>({
           // A single-line input would replace the line breaks of pasted text with spaces.
           multiline
           submitBehavior="submit"
+          scrollEnabled={false}
           enterKeyHint="next"
           onChangeText={(value) => (value.includes('\n') ? runAction(() => addLines(value)) : field.onChange(value))}
           onSubmitEditing={() => runAction(() => addLines(text))}

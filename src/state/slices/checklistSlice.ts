@@ -5,7 +5,8 @@ import { renumberPositions } from '@/domain/ordering';
 import { writeChildren } from '../childWrites';
 import { requireLaneItem, requireRecord, type SliceContext } from '../mutation';
 import { createChecklistQuery } from '../queries/itemQueries';
-import { activeProjectsQuery } from '../queries/projectQueries';
+import type { ProjectSummary } from '../queries/itemSummaries';
+import { activeProjectsQuery, createProjectReportQuery } from '../queries/projectQueries';
 import { getItemScopes } from '../query';
 
 type EntryReference = Pick<ChecklistEntry, 'id' | 'itemId'>;
@@ -17,17 +18,24 @@ export type ChecklistSlice = {
 };
 
 export function createChecklistSlice({ services, runMutation, updateQueryData }: SliceContext): ChecklistSlice {
-  function cycleLoadedEntry({ id, itemId }: EntryReference): void {
+  /** Updates only the topmost screen that shows the entry. The screens below it follow with the reload. */
+  function cycleDisplayedEntry({ id, itemId }: EntryReference): void {
     const now = services.clock.getNow();
-    updateQueryData(createChecklistQuery(itemId), (entries) =>
-      entries.map((entry) => (entry.id === id ? cycleState(entry, now) : entry)),
-    );
-    updateQueryData(activeProjectsQuery, (data) => ({
-      ...data,
-      projects: data.projects.map((project) =>
-        project.nextEntry?.id === id ? { ...project, nextEntry: cycleState(project.nextEntry, now) } : project,
-      ),
-    }));
+    const cycleEntry = (entry: ChecklistEntry): ChecklistEntry => (entry.id === id ? cycleState(entry, now) : entry);
+    const cycleNextEntry = (project: ProjectSummary): ProjectSummary => ({
+      ...project,
+      nextEntry: project.nextEntry && cycleEntry(project.nextEntry),
+    });
+
+    if (updateQueryData(createChecklistQuery(itemId), (entries) => entries.map(cycleEntry))) return;
+    if (
+      updateQueryData(
+        createProjectReportQuery(itemId),
+        (report) => report && { ...report, project: cycleNextEntry(report.project) },
+      )
+    )
+      return;
+    updateQueryData(activeProjectsQuery, (data) => ({ ...data, projects: data.projects.map(cycleNextEntry) }));
   }
 
   return {
@@ -50,7 +58,7 @@ export function createChecklistSlice({ services, runMutation, updateQueryData }:
       }),
 
     cycleChecklistEntry(entry) {
-      cycleLoadedEntry(entry);
+      cycleDisplayedEntry(entry);
       return runMutation(async ({ transaction, now }) => {
         const stored = await requireRecord(transaction, 'checklistEntries', entry.id);
         await transaction.save('checklistEntries', [cycleState(stored, now)]);

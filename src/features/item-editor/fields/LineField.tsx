@@ -23,6 +23,7 @@ export function LineField({ form: { control }, list, index, label }: LineFieldPr
           appearance="plain"
           multiline
           submitBehavior="submit"
+          scrollEnabled={false}
           enterKeyHint="next"
           autoFocus={list.lines[index]?.id === list.focusedLineId}
           onChangeText={(text) => (text.includes('\n') ? list.splitLine(index, text) : field.onChange(text))}

@@ -25,7 +25,7 @@ export function RequestorField({ form: { control }, appearance, shouldFocus }: R
         name="requestor"
         label={strings.editor.requestor}
         hint={strings.common.optional}
-        placeholder={strings.editor.requestorPlaceholder}
+        placeholder={appearance === 'labelled' ? strings.editor.requestorPlaceholder : strings.editor.requestorQuestion}
         appearance={appearance}
         autoCapitalize="words"
         autoFocus={shouldFocus}
