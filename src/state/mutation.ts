@@ -35,8 +35,8 @@ export function createSliceContext(services: AppServices, storage: AppStorage, q
       );
       await reloadScopes(scopes);
     } catch (error) {
-      // Replaces any optimistic update with the stored data.
-      await reloadScopes('all');
+      // Other queries are not reloaded: if reads also fail, their error state would replace an open form.
+      await querySlice.revertOptimisticUpdates();
       throw error;
     }
   }

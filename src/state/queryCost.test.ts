@@ -3,13 +3,9 @@ import { DATASET_FACTORIES } from '@dev/datasets/datasetFactories';
 import { NOW } from '@test/clock';
 import { createTestStore } from '@test/environment';
 import { documentListQuery } from './queries/documentQueries';
+import { createActivityLogsQuery, createChartValuesQuery, createMonitorEntriesQuery } from './queries/historyQueries';
 import { insightsQuery } from './queries/insightsQueries';
-import {
-  createActivityLogsQuery,
-  createChartValuesQuery,
-  createItemDetailQuery,
-  createMonitorEntriesQuery,
-} from './queries/itemQueries';
+import { createItemDetailQuery } from './queries/itemQueries';
 import { createItemListQuery, createLaneOverviewQuery } from './queries/laneQueries';
 import { loadStartupQueries } from './startup';
 

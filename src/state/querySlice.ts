@@ -17,6 +17,8 @@ export type QuerySlice = QueryStoreState & {
   reloadScopes(scopes: Scope[] | 'all'): Promise<void>;
   /** Changes loaded data ahead of a write, whose reload then replaces it. Returns whether the data changed. */
   updateQueryData<Data>(query: Query<Data>, update: (data: Data) => Data): boolean;
+  /** Reloads the queries that `updateQueryData` changed. */
+  revertOptimisticUpdates(): Promise<void>;
   /** Reads the clock again and reloads every watched query. */
   refreshTime(): Promise<void>;
 };
@@ -26,6 +28,7 @@ type Subscription = {
   watcherCount: number;
   rowLimit: number;
   loadedRowLimit: number;
+  hasOptimisticData: boolean;
   /** A load whose version is no longer current discards its result. */
   version: number;
 };
@@ -59,6 +62,7 @@ export function createQuerySlice(
     );
     if (subscriptions.get(key) !== subscription || subscription.version !== version) return;
     subscription.loadedRowLimit = rowLimit;
+    subscription.hasOptimisticData = false;
     setQueryState(key, queryState);
   }
 
@@ -82,6 +86,7 @@ export function createQuerySlice(
         watcherCount: 0,
         rowLimit: FIRST_PAGE_ROW_COUNT,
         loadedRowLimit: 0,
+        hasOptimisticData: false,
         version: 0,
       };
       subscriptions.set(query.key, subscription);
@@ -111,8 +116,14 @@ export function createQuerySlice(
       // A write that does not affect this query will not reload it, so a load in progress must not be discarded.
       if (isEqual(data, queryState.data)) return false;
       subscription.version += 1;
+      subscription.hasOptimisticData = true;
       setQueryState(query.key, { status: 'loaded', data });
       return true;
+    },
+
+    async revertOptimisticUpdates() {
+      const updatedSubscriptions = [...subscriptions.values()].filter(({ hasOptimisticData }) => hasOptimisticData);
+      await Promise.all(updatedSubscriptions.map(({ query }) => reloadQuery(query.key)));
     },
 
     refreshTime() {

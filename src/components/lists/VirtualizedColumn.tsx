@@ -5,7 +5,7 @@ import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { AnimatedCell } from './AnimatedCell';
 import { KEYBOARD_CLEARANCE, useScrollProps, VIRTUALIZATION_PROPS } from './useScrollProps';
 
-type VirtualizedColumnProps = Pick<FlatListProps<ReactElement>, 'onEndReached' | 'onScroll' | 'initialNumToRender'> & {
+type VirtualizedColumnProps = Pick<FlatListProps<ReactElement>, 'onEndReached' | 'onScroll'> & {
   /** Keeps a focused field inside the column above the keyboard. */
   hasTextFields?: boolean;
   children: ReactNode;

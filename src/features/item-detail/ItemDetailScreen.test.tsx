@@ -9,6 +9,7 @@ import {
   screen,
   typeText,
 } from '@test/renderApp';
+import { failStatements } from '@test/sqlConnection';
 
 function openDetail(lane, itemOptions?, options?) {
   return renderApp('/items/A', { seed: ({ addItem }) => addItem(lane, 'A', { id: 'A', ...itemOptions }), ...options });
@@ -103,6 +104,16 @@ describe('activity log', () => {
     await press('Show all');
 
     expect(screen.getAllByText(/^Log \d/)).toHaveLength(4);
+  });
+
+  it('keeps the typed log when every statement fails', async () => {
+    const app = await openDetail('project');
+    await typeText('What did you get done?', 'Late session');
+    failStatements(app.connection, /./);
+
+    await press('Add to log');
+
+    expect(getField('What did you get done?')).toHaveDisplayValue('Late session');
   });
 
   it('needs confirmation to leave with an unsaved log', async () => {

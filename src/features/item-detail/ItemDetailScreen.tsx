@@ -12,7 +12,8 @@ import { useItemActions } from '@/features/item-actions/ItemActionsContext';
 import { combineResults, useQuery, useQuerySelector, useWatchedQuery } from '@/hooks/useQuery';
 import { strings } from '@/i18n/strings';
 import { navigateBack } from '@/services/navigation';
-import { createChartValuesQuery, createChecklistQuery, createItemDetailQuery } from '@/state/queries/itemQueries';
+import { createChartValuesQuery } from '@/state/queries/historyQueries';
+import { createChecklistQuery, createItemDetailQuery } from '@/state/queries/itemQueries';
 import { DetailSections } from './DetailSections';
 import { StatusButtons } from './StatusButtons';
 

@@ -9,7 +9,8 @@ import { ActivityLogRow } from '@/features/item-records/ActivityLogRow';
 import { MonitorEntryRow } from '@/features/item-records/MonitorEntryRow';
 import { useQuery } from '@/hooks/useQuery';
 import { strings } from '@/i18n/strings';
-import { createActivityLogsQuery, createItemQuery, createMonitorEntriesQuery } from '@/state/queries/itemQueries';
+import { createActivityLogsQuery, createMonitorEntriesQuery } from '@/state/queries/historyQueries';
+import { createItemQuery } from '@/state/queries/itemQueries';
 import { HistoryList } from './HistoryList';
 import { RecordSheet, type EditedRecord } from './RecordSheet';
 

@@ -14,7 +14,7 @@ import { MonitorValue } from '@/features/item-summary/MonitorValue';
 import { useQueryWithPreviousData } from '@/hooks/useQuery';
 import { useFormatter } from '@/i18n/FormatterContext';
 import { strings } from '@/i18n/strings';
-import { createChartValuesQuery } from '@/state/queries/itemQueries';
+import { createChartValuesQuery } from '@/state/queries/historyQueries';
 
 export function MonitorChartCard({ itemId, valueUnit }: { itemId: string; valueUnit: string }): ReactNode {
   const formatter = useFormatter();

@@ -15,7 +15,6 @@ export const dashboard = {
   addFirstStep: 'What’s the first step?',
   allStepsDone: 'All steps done',
   transferTitle: 'Bring your things',
-  reviewTitle: 'Weekly review',
   reviewHint: 'A minute to look back and choose',
   dismissReview: 'Not this week',
   lanes: 'Lanes',

@@ -26,7 +26,6 @@ export const editor = {
   dueDate: 'Due date',
   plannedDate: 'Planned date',
   category: 'Category',
-  details: 'Details',
   period: 'Check every',
   periodUnit: 'Period unit',
   periodUnits: { day: 'Days', week: 'Weeks', month: 'Months' },

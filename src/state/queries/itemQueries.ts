@@ -2,14 +2,9 @@ import type { DocumentSummary } from '@/data/repository';
 import { countOpenEntries } from '@/domain/checklist';
 import type { ActivityLog, ChecklistEntry, ChildCounts, Learning, MonitorEntry } from '@/domain/entities';
 import type { Item, Obligation } from '@/domain/item';
-import {
-  computeChanges,
-  getChartStartDate,
-  type ChartRange,
-  type DatedValue,
-  type MonitorEntryChange,
-} from '@/domain/monitorValues';
-import { hasMoreRows, toPage, type Page, type Query } from '../query';
+import { computeChanges, type MonitorEntryChange } from '@/domain/monitorValues';
+import type { Query } from '../query';
+import { CHANGE_LOOKBEHIND_COUNT } from './historyQueries';
 import {
   summarizeItems,
   type ItemSummary,
@@ -22,9 +17,6 @@ const DETAIL_LOG_COUNT = 3;
 const DETAIL_ENTRY_COUNT = 10;
 export const EDITOR_RECORD_COUNT = 10;
 const REQUESTOR_COUNT = 100;
-
-/** Entries read past the end of a page, so that its last rows find an earlier value across entries without one. */
-const CHANGE_LOOKBEHIND_COUNT = 20;
 
 /** An ItemSummary without its checklist figures, so that a checklist tap does not change it. */
 export type DetailSummary = Obligation | ProjectWithActivity | MonitorSummary | LeisureSummary;
@@ -122,43 +114,6 @@ export function createChecklistQuery(itemId: string): Query<ChecklistEntry[]> {
     key: `checklist:${itemId}`,
     scopes: [`item:${itemId}`],
     load: ({ repository }) => repository.read((reader) => reader.listChildren('checklistEntries', [itemId])),
-  };
-}
-
-export function createActivityLogsQuery(itemId: string): Query<Page<ActivityLog>> {
-  return {
-    key: `activityLogs:${itemId}`,
-    scopes: [`item:${itemId}`],
-    hasMore: hasMoreRows,
-    load: ({ repository, rowLimit }) =>
-      repository.read(async (reader) =>
-        toPage(await reader.listChildren('activityLogs', [itemId], rowLimit + 1), rowLimit),
-      ),
-  };
-}
-
-export function createMonitorEntriesQuery(itemId: string): Query<Page<MonitorEntryChange>> {
-  return {
-    key: `monitorEntries:${itemId}`,
-    scopes: [`item:${itemId}`],
-    hasMore: hasMoreRows,
-    load: ({ repository, rowLimit }) =>
-      repository.read(async (reader) => {
-        const entries = await reader.listChildren('monitorEntries', [itemId], rowLimit + CHANGE_LOOKBEHIND_COUNT);
-        return toPage(computeChanges(entries), rowLimit);
-      }),
-  };
-}
-
-export function createChartValuesQuery(itemId: string, range: ChartRange): Query<DatedValue[]> {
-  return {
-    key: `chartValues:${itemId}:${range}`,
-    scopes: [`item:${itemId}`],
-    load: ({ repository }) =>
-      repository.read(async (reader) => {
-        const lastValueDate = await reader.getLastValueDate(itemId);
-        return lastValueDate === null ? [] : reader.listMonitorValues(itemId, getChartStartDate(range, lastValueDate));
-      }),
   };
 }
 
