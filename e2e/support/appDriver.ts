@@ -1,6 +1,6 @@
 import fs from 'node:fs';
-import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
+import { getFixturePath, writeOutputFile } from './files';
 
 export const NOW = '2027-01-09T09:41:00Z';
 
@@ -21,10 +21,6 @@ export type LaunchOptions = {
   fontScale?: number;
   sqlFault?: { pattern: string; mode: 'reject' | 'hang' };
 };
-
-function getFixturePath(name: string) {
-  return path.join(__dirname, '../../test/fixtures', name);
-}
 
 /** Drives the preview with touch input. A string name matches exactly. */
 export class AppDriver {
@@ -193,15 +189,9 @@ export class AppDriver {
 
   /** `file` is the name of a fixture, or a name with its content. */
   async pickFile(trigger: Name | Locator, file: string | { name: string; content: string | Buffer }) {
-    const fileChooser = this.page.waitForEvent('filechooser');
-    await this.tap(trigger);
-    await (
-      await fileChooser
-    ).setFiles(
-      typeof file === 'string'
-        ? getFixturePath(file)
-        : { name: file.name, mimeType: 'application/octet-stream', buffer: Buffer.from(file.content) },
-    );
+    const filePath = typeof file === 'string' ? getFixturePath(file) : writeOutputFile(file);
+    const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(trigger)]);
+    await fileChooser.setFiles(filePath);
   }
 
   /** Starts on the Settings screen. */
