@@ -71,7 +71,7 @@ export async function renderApp(initialUrl = '/', options?: EnvironmentOptions) 
   return launchApp(await createEnvironment(options), initialUrl);
 }
 
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await flushUpdates();
 }

@@ -3,7 +3,7 @@ import * as textModule from '@/components/Text';
 import * as markdownParser from '@/features/markdown/markdownParser';
 import { createSampleDataset } from '@dev/datasets/sampleDataset';
 import { NOW } from '@test/clock';
-import { advanceTimers, fireEvent, getField, press, renderApp } from '@test/renderApp';
+import { advanceTimers, fireEvent, getField, pressControl, renderApp } from '@test/renderApp';
 
 const textSpy = jest.spyOn(textModule, 'Text');
 const inputSpy = jest.spyOn(inputModule, 'TextInput');
@@ -29,7 +29,7 @@ const openSample = (route) => renderApp(route, { dataset: createSampleDataset(NO
 it('renders only the row and the progress for a checklist tap', async () => {
   await openSample('/items/novel');
 
-  const renders = await recordRenders(() => press('Draft chapter 2', 'checkbox'));
+  const renders = await recordRenders(() => pressControl('Draft chapter 2', 'checkbox'));
 
   expect(renders).toEqual({ texts: ['6 of 12', '6/12', 'Draft chapter 2'], inputLabels: [] });
 });
@@ -48,7 +48,7 @@ it.each([
 
 it('renders only the title for the first keystroke in the editor sheet', async () => {
   await openSample('/');
-  await press('New');
+  await pressControl('New');
 
   expect(await recordRenders(() => typeCharacter('Title'))).toEqual({ texts: [], inputLabels: ['Title'] });
 });
@@ -56,7 +56,7 @@ it('renders only the title for the first keystroke in the editor sheet', async (
 it('parses no Markdown for a keystroke', async () => {
   await openSample('/documents/outline');
   expect(splitBlocksSpy).toHaveBeenCalled();
-  await press('Edit', 'tab');
+  await pressControl('Edit', 'tab');
 
   await recordRenders(() => typeCharacter('Body'));
 

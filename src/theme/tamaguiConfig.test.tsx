@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { createSampleDataset } from '@dev/datasets/sampleDataset';
 import { NOW } from '@test/clock';
-import { press, renderApp, screen } from '@test/renderApp';
+import { pressControl, renderApp, screen } from '@test/renderApp';
 
 const LENGTH_PROPERTY_PATTERN = /^(padding|margin|top|bottom|left|right|inset)|([gG]ap|Radius|[wW]idth|[hH]eight)$/;
 
@@ -26,7 +26,7 @@ it.each([
 ])('resolves every token for the native renderer on %s after pressing %s', async (route, buttonName) => {
   await renderApp(route, { dataset: createSampleDataset(NOW) });
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(listUnresolvedStyles()).toEqual([]);
 });

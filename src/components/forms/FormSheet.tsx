@@ -24,8 +24,8 @@ type FormSheetProps<Values extends FieldValues, Output> = SheetHeadingProps & {
   onSubmit(output: Output): unknown;
   onClose(): void;
   deletion?: Deletion;
-  /** `submit` is for the keyboard's return key. */
-  children(submit: () => void): ReactNode;
+  /** `submitForm` is for the keyboard's return key. */
+  children(submitForm: () => void): ReactNode;
 };
 
 /** A sheet with a form. It asks for confirmation before discarding changes. */
@@ -40,12 +40,14 @@ export function FormSheet<Values extends FieldValues, Output>({
 }: FormSheetProps<Values, Output>): ReactNode {
   const [confirmation, setConfirmation] = useState<'discard' | 'delete' | null>(null);
 
-  async function runAndClose(action: Action): Promise<void> {
+  async function closeSheetAfterAction(action: Action): Promise<void> {
     await action();
     onClose();
   }
-  const handleSubmit = usePressHandler(() => form.handleSubmit((output) => runAndClose(() => onSubmit(output)))());
-  const submit = (): void => handleSubmit();
+  const handleSubmit = usePressHandler(() =>
+    form.handleSubmit((output) => closeSheetAfterAction(() => onSubmit(output)))(),
+  );
+  const submitForm = (): void => handleSubmit();
 
   function requestClose(): void {
     if (isEqual(form.getValues(), form.formState.defaultValues)) onClose();
@@ -56,7 +58,7 @@ export function FormSheet<Values extends FieldValues, Output>({
     <>
       <Sheet name={heading.title} onCancel={requestClose}>
         <SheetHeading {...heading} />
-        {children(submit)}
+        {children(submitForm)}
         <Row flexWrap="wrap" columnGap="lg">
           {deletion && (
             <IconButton
@@ -72,7 +74,7 @@ export function FormSheet<Values extends FieldValues, Output>({
             control={form.control}
             label={submitLabel ?? strings.common.save}
             size="medium"
-            onPress={submit}
+            onPress={submitForm}
           />
         </Row>
       </Sheet>
@@ -81,7 +83,7 @@ export function FormSheet<Values extends FieldValues, Output>({
         <DeleteSheet
           title={deletion.title}
           body={deletion.body}
-          onConfirm={() => runAndClose(deletion.run)}
+          onConfirm={() => closeSheetAfterAction(deletion.run)}
           onCancel={() => setConfirmation(null)}
         />
       )}

@@ -15,11 +15,14 @@ const THROTTLE_INTERVAL_MS = 150;
 /** Holds its own text, so typing never waits for the results to render. */
 export function SearchField({ label, shouldFocus, onSearch }: SearchFieldProps): ReactNode {
   const [text, setText] = useState('');
-  const search = useThrottledCallback((value: string) => startTransition(() => onSearch(value)), THROTTLE_INTERVAL_MS);
+  const scheduleSearch = useThrottledCallback(
+    (value: string) => startTransition(() => onSearch(value)),
+    THROTTLE_INTERVAL_MS,
+  );
 
   function changeText(value: string): void {
     setText(value);
-    search(value);
+    scheduleSearch(value);
   }
 
   return (

@@ -32,7 +32,7 @@ export function TextPromptSheet({
   const form = useSchemaForm(v.object({ text: schema }), { text: initialText });
   return (
     <FormSheet {...props} form={form} onSubmit={({ text }) => onSubmit(text)}>
-      {(submit) => (
+      {(submitForm) => (
         <TextField
           control={form.control}
           name="text"
@@ -41,7 +41,7 @@ export function TextPromptSheet({
           placeholder={placeholder}
           multiline={isMultiline}
           shouldWrap={!isMultiline}
-          onSubmitEditing={isMultiline ? undefined : submit}
+          onSubmitEditing={isMultiline ? undefined : submitForm}
           autoFocus
         />
       )}

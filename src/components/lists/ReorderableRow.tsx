@@ -64,13 +64,13 @@ export function ReorderableRow({
   }));
 
   const controls = useMemo<RowControls>(() => {
-    function moveBy(indexDelta: number): unknown {
+    function shiftRow(indexDelta: number): unknown {
       const currentIndex = getIndex() ?? 0;
       return list.moveRow(currentIndex, currentIndex + indexDelta);
     }
     const moveActions = [
-      !isFirst && { label: strings.common.moveUp, run: () => moveBy(-1) },
-      !isLast && { label: strings.common.moveDown, run: () => moveBy(1) },
+      !isFirst && { label: strings.common.moveUp, run: () => shiftRow(-1) },
+      !isLast && { label: strings.common.moveDown, run: () => shiftRow(1) },
     ];
     return { startDrag: drag, moveActions: moveActions.filter((action) => action !== false) };
   }, [drag, getIndex, isFirst, isLast, list]);

@@ -2,7 +2,7 @@ import { MigrationError, UnsupportedSchemaError } from '@/data/sqlite/migrations
 import { initializeStorage } from '@/data/storage';
 import { readFixture, seedProjects } from '@test/builders';
 import { createEnvironment } from '@test/environment';
-import { launchApp, press, renderApp, screen } from '@test/renderApp';
+import { launchApp, pressControl, renderApp, screen } from '@test/renderApp';
 import { createSqlConnection } from '@test/sqlConnection';
 
 describe('faults', () => {
@@ -16,7 +16,7 @@ describe('faults', () => {
     await launchApp(environment);
     expect(screen.getByText(title)).toBeOnTheScreen();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('Welcome to Twofold')).toBeOnTheScreen();
   });
@@ -29,7 +29,7 @@ describe('faults', () => {
     consoleError.mockRestore();
     environment.services.getLocale = () => ({ languageTag: 'en-GB', firstWeekday: 1 });
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('Welcome to Twofold')).toBeOnTheScreen();
     expect(environment.services.openStorage).toHaveBeenCalledTimes(1);
@@ -38,7 +38,7 @@ describe('faults', () => {
   it.each(['/nowhere', '/lanes/unknown'])('leads from the unknown route %s to the dashboard', async (route) => {
     await renderApp(route);
 
-    await press('Go to the dashboard');
+    await pressControl('Go to the dashboard');
 
     expect(screen).toHavePathname('/');
   });

@@ -1,5 +1,5 @@
 import { categoriesQuery } from '@/state/queries/settingsQueries';
-import { press, renderApp, runAccessibilityAction, screen, typeText } from '@test/renderApp';
+import { pressControl, renderApp, runAccessibilityAction, screen, typeText } from '@test/renderApp';
 
 const listNames = async (app) => (await app.loadQuery(categoriesQuery)).map(({ name }) => name);
 
@@ -8,17 +8,17 @@ it.each([
   ['Films', ['Books', 'Games', 'Outdoors']],
 ])('stores the name that is entered after pressing %s', async (buttonName, expected) => {
   const app = await renderApp('/settings/categories');
-  await press(buttonName);
+  await pressControl(buttonName);
   await typeText('Name', 'Games');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await listNames(app)).toEqual(expected);
 });
 
 it('shows an inline error for a duplicate name', async () => {
   await renderApp('/settings/categories');
-  await press('New');
+  await pressControl('New');
 
   await typeText('Name', ' books');
 

@@ -1,4 +1,4 @@
-import { press, renderApp, screen, typeText } from '@test/renderApp';
+import { pressControl, renderApp, screen, typeText } from '@test/renderApp';
 
 async function completeProject(backlogTitles = []) {
   const app = await renderApp('/items/A', {
@@ -13,8 +13,8 @@ async function completeProject(backlogTitles = []) {
       for (const title of backlogTitles) addItem('project', title);
     },
   });
-  await press('Complete');
-  await press('Complete');
+  await pressControl('Complete');
+  await pressControl('Complete');
   return app;
 }
 
@@ -28,7 +28,7 @@ it('saves the learning with the tap that closes the screen', async () => {
   const app = await completeProject();
   await typeText('What did you learn?', 'Start smaller');
 
-  await press('Done');
+  await pressControl('Done');
 
   expect(screen).toHavePathname('/items/A');
   expect((await app.readData()).learnings).toMatchObject([{ text: 'Start smaller' }]);
@@ -37,7 +37,7 @@ it('saves the learning with the tap that closes the screen', async () => {
 it('activates the top of the backlog', async () => {
   await completeProject(['B', 'C']);
 
-  await press('Activate B');
+  await pressControl('Activate B');
 
   expect(screen.getByText('Now your Primary')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { advanceTimers, flushUpdates, press, renderApp, screen, typeText } from '@test/renderApp';
+import { advanceTimers, flushUpdates, pressControl, renderApp, screen, typeText } from '@test/renderApp';
 
 const renderPrimary = (options) =>
   renderApp('/', { seed: ({ addItem }) => addItem('project', 'Novel', { status: 'active', ...options }) });
@@ -13,10 +13,10 @@ it('counts a completion of today and not one of eight days ago', async () => {
 
 it('makes the first project of a fresh install the Primary', async () => {
   await renderApp();
-  await press('Add your first project');
+  await pressControl('Add your first project');
   await typeText('Title', 'Novel');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('button', { name: 'Primary' })).toHaveTextContent(/NovelDay 1/);
 });
@@ -38,7 +38,7 @@ describe('next step', () => {
   it('advances when the entry in progress is tapped', async () => {
     await renderPrimary({ checklistEntries: [['One', 'in_progress'], ['Two']] });
 
-    await press('One, in progress', 'checkbox');
+    await pressControl('One, in progress', 'checkbox');
 
     expect(screen.getByRole('checkbox', { name: 'Two' })).toBeOnTheScreen();
   });
@@ -47,17 +47,17 @@ describe('next step', () => {
     await renderPrimary({ activatedDaysAgo: 16, checklistEntries: [['One']] });
     expect(screen.getByText('Quiet for 16 days')).toBeOnTheScreen();
 
-    await press('One', 'checkbox');
+    await pressControl('One', 'checkbox');
 
     expect(screen.queryByText(/^Quiet/)).not.toBeOnTheScreen();
   });
 
   it('is requested when the project has no checklist', async () => {
     await renderPrimary({});
-    await press('What’s the first step?');
+    await pressControl('What’s the first step?');
     await typeText('Step', 'Outline');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('checkbox', { name: 'Outline' })).toBeOnTheScreen();
   });
@@ -73,8 +73,8 @@ describe('due items', () => {
   it('removes a monitor once an entry is logged', async () => {
     await renderApp('/', { seed: ({ addItem }) => addItem('monitor', 'Smoke alarm') });
 
-    await press('Log Smoke alarm');
-    await press('Save');
+    await pressControl('Log Smoke alarm');
+    await pressControl('Save');
 
     expect(screen.queryByText('Smoke alarm', { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
@@ -85,7 +85,7 @@ describe('due items', () => {
         [6, 5, 4, 3, 2, 1].map((daysAgo) => addItem('obligation', 'Late', { dueDate: getDate(daysAgo) })),
     });
 
-    await press('Show all');
+    await pressControl('Show all');
 
     expect(screen.getAllByText('Late')).toHaveLength(6);
   });
@@ -108,7 +108,7 @@ describe('due items', () => {
 
 it('offers a dismissed weekly review again a week later', async () => {
   const app = await renderPrimary({ activatedDaysAgo: 7 });
-  await press('Not this week');
+  await pressControl('Not this week');
   expect(screen.queryByText('Weekly review')).not.toBeOnTheScreen();
 
   app.clock.setTime('2027-01-16T08:00:00Z');

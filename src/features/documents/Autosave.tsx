@@ -54,7 +54,7 @@ export function Autosave({ form, documentId, isNew, isSuspended }: AutosaveProps
     maxWait: MAX_SAVE_DELAY_MS,
   });
 
-  function saveNow(): Promise<boolean> {
+  function flushChanges(): Promise<boolean> {
     scheduleSave.cancel();
     return writeValues();
   }
@@ -73,7 +73,7 @@ export function Autosave({ form, documentId, isNew, isSuspended }: AutosaveProps
   );
 
   useAppStateListener((appState) => {
-    if (appState !== 'active' && hasUnsavedChanges) void saveNow();
+    if (appState !== 'active' && hasUnsavedChanges) void flushChanges();
   });
 
   return (
@@ -81,7 +81,7 @@ export function Autosave({ form, documentId, isNew, isSuspended }: AutosaveProps
       <Text variant="caption" color={status === 'failed' ? 'danger' : undefined}>
         {strings.documents.saveStatuses[status]}
       </Text>
-      <LeaveGuard isEnabled={hasUnsavedChanges} canLeave={saveNow} />
+      <LeaveGuard isEnabled={hasUnsavedChanges} canLeave={flushChanges} />
     </Column>
   );
 }

@@ -1,5 +1,5 @@
 import { createFile } from '@test/builders';
-import { advanceTimers, fireEvent, getField, press, renderApp, screen, typeText } from '@test/renderApp';
+import { advanceTimers, fireEvent, getField, pressControl, renderApp, screen, typeText } from '@test/renderApp';
 import { failStatements } from '@test/sqlConnection';
 
 const readDocuments = async (app) => (await app.readData()).documents;
@@ -27,7 +27,7 @@ describe('autosave', () => {
   it('does not keep an untouched new document', async () => {
     const app = await renderApp('/documents/new');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await readDocuments(app)).toEqual([]);
   });
@@ -37,7 +37,7 @@ describe('autosave', () => {
     failStatements(app.connection, /INSERT/);
     await typeText('Body', 'Precious');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -53,7 +53,7 @@ describe('autosave', () => {
 
 it('links a document that is started from an item', async () => {
   const app = await renderApp('/items/novel', { seed });
-  await press('New document');
+  await pressControl('New document');
 
   await typeText('Body', 'Notes');
 
@@ -62,9 +62,9 @@ it('links a document that is started from an item', async () => {
 
 it('unlinks a document', async () => {
   const app = await renderApp('/documents/D', { seed });
-  await press('Novel');
+  await pressControl('Novel');
 
-  await press('Unlink');
+  await pressControl('Unlink');
 
   expect(await readDocuments(app)).toMatchObject([{ linkedItemId: null }]);
 });
@@ -74,17 +74,17 @@ it('formats the selected text', async () => {
   await typeText('Body', 'one two');
   fireEvent(getField('Body'), 'selectionChange', { nativeEvent: { selection: { start: 4, end: 7 } } });
 
-  await press('Bold');
+  await pressControl('Bold');
 
   expect(getField('Body')).toHaveDisplayValue('one **two**');
 });
 
 it('deletes a document after confirmation', async () => {
   const app = await renderApp('/documents/D', { seed });
-  await press('More actions');
-  await press('Delete');
+  await pressControl('More actions');
+  await pressControl('Delete');
 
-  await press('Delete');
+  await pressControl('Delete');
 
   expect(await readDocuments(app)).toEqual([]);
 });
@@ -92,9 +92,9 @@ it('deletes a document after confirmation', async () => {
 it('imports a text file as one document', async () => {
   const app = await renderApp('/documents');
   app.services.files.pickFile.mockResolvedValue(createFile('Packing list.txt', '\uFEFFBoots\r\nMap'));
-  await press('Import a document');
+  await pressControl('Import a document');
 
-  await press('Import');
+  await pressControl('Import');
 
   expect(await readDocuments(app)).toMatchObject([{ title: 'Packing list', body: 'Boots\nMap' }]);
 });

@@ -1,20 +1,20 @@
 import { createFile } from '@test/builders';
-import { press, renderApp, screen, typeText } from '@test/renderApp';
+import { pressControl, renderApp, screen, typeText } from '@test/renderApp';
 
 async function previewFile(file, route = '/import', options?) {
   const app = await renderApp(route, options);
   app.services.files.pickFile.mockResolvedValue(file);
-  await press('Choose a file');
+  await pressControl('Choose a file');
   return app;
 }
 
 it('imports a pasted list into the chosen lane and opens that lane', async () => {
   await renderApp('/import');
   await typeText('Or paste a list', 'Swim\nRead');
-  await press('Preview');
-  await press('Leisure', 'radio');
+  await pressControl('Preview');
+  await pressControl('Leisure', 'radio');
 
-  await press('Import 2 items');
+  await pressControl('Import 2 items');
 
   expect(screen).toHavePathname('/lanes/leisure');
   expect(screen.getByRole('tab', { name: 'Backlog 2' })).toBeSelected();
@@ -31,8 +31,8 @@ it('imports into a given monitor once the date order is chosen', async () => {
     seed: ({ addItem }) => addItem('monitor', 'Gas', { id: 'M' }),
   });
 
-  await press('Day first', 'radio');
-  await press('Import 1 reading');
+  await pressControl('Day first', 'radio');
+  await pressControl('Import 1 reading');
 
   expect((await app.readData()).monitorEntries).toMatchObject([{ itemId: 'M', loggedDate: '2026-02-01' }]);
 });

@@ -1,10 +1,10 @@
-import { press, renderApp, screen } from '@test/renderApp';
+import { pressControl, renderApp, screen } from '@test/renderApp';
 
 it('offers the weekly review from its empty state', async () => {
   await renderApp('/insights');
   expect(screen.getByText('Nothing noted yet')).toBeOnTheScreen();
 
-  await press('Weekly review');
+  await pressControl('Weekly review');
 
   expect(screen).toHavePathname('/review');
 });
@@ -26,7 +26,7 @@ it('opens the project of a learning', async () => {
     seed: ({ addItem }) => addItem('project', 'A', { id: 'A', learnings: [['learning', 'Start smaller', 1]] }),
   });
 
-  await press('Start smaller');
+  await pressControl('Start smaller');
 
   expect(screen).toHavePathname('/items/A');
 });

@@ -1,5 +1,5 @@
 import { seedProjects } from '@test/builders';
-import { press, renderApp, screen, typeText } from '@test/renderApp';
+import { pressControl, renderApp, screen, typeText } from '@test/renderApp';
 
 const seed = seedProjects({ active: ['A', 'B'], backlog: ['C', 'D'] });
 const seedMonitor = ({ addItem }) =>
@@ -8,7 +8,7 @@ const seedMonitor = ({ addItem }) =>
 describe('limit warning', () => {
   async function activateAtLimit() {
     const app = await renderApp('/lanes/project?status=backlog', { seed });
-    await press('Activate C');
+    await pressControl('Activate C');
     return app;
   }
 
@@ -30,10 +30,10 @@ describe('limit warning', () => {
 
   it('swaps a project and logs where it stopped', async () => {
     const app = await activateAtLimit();
-    await press('Swap A');
+    await pressControl('Swap A');
     await typeText('Note for the log', 'Chapter 8');
 
-    await press('Swap');
+    await pressControl('Swap');
 
     expect(await app.listTitles('project', 'active')).toEqual(['C', 'B']);
     expect((await app.readData()).activityLogs).toMatchObject([{ itemId: 'A', text: 'Chapter 8' }]);
@@ -43,19 +43,19 @@ describe('limit warning', () => {
 describe('more actions', () => {
   it('marks an abandoned project as Let go', async () => {
     await renderApp('/items/A', { seed });
-    await press('More actions');
-    await press('Let it go');
+    await pressControl('More actions');
+    await pressControl('Let it go');
 
-    await press('Let it go');
+    await pressControl('Let it go');
 
     expect(screen.getByText('Let go · Today')).toBeOnTheScreen();
   });
 
   it('moves an item to the top', async () => {
     const app = await renderApp('/items/D', { seed });
-    await press('More actions');
+    await pressControl('More actions');
 
-    await press('Move to top');
+    await pressControl('Move to top');
 
     expect(await app.listTitles('project', 'backlog')).toEqual(['D', 'C']);
   });
@@ -64,10 +64,10 @@ describe('more actions', () => {
     await renderApp('/items/A', {
       seed: ({ addItem }) => addItem('obligation', 'A', { id: 'A', requestor: 'Dad', dueDate: '2027-03-01' }),
     });
-    await press('More actions');
-    await press('Make it a project');
+    await pressControl('More actions');
+    await pressControl('Make it a project');
 
-    await press('Make it a project');
+    await pressControl('Make it a project');
 
     expect(screen.getByText('For Dad · Due 1 Mar 2027')).toBeOnTheScreen();
   });
@@ -77,17 +77,17 @@ describe('monitor confirmations', () => {
   it('names the entry count before deleting', async () => {
     await renderApp('/items/M', { seed: seedMonitor });
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('Delete “Weight” and its 41 entries?')).toBeOnTheScreen();
   });
 
   it('offers to add an entry instead of completing', async () => {
     await renderApp('/items/M', { seed: seedMonitor });
-    await press('Complete');
+    await pressControl('Complete');
     expect(screen.getByText(/^Tracking stops/)).toBeOnTheScreen();
 
-    await press('Add entry');
+    await pressControl('Add entry');
 
     expect(screen.getByRole('heading', { name: 'Add entry' })).toBeOnTheScreen();
   });

@@ -25,7 +25,7 @@ export function ItemSheet({ request, onClose }: { request: ItemSheetRequest; onC
   const { formatDate } = useFormatter();
   const { id, title } = request.item;
 
-  async function closeAfter(write: Promise<void>, message: string | null): Promise<void> {
+  async function closeSheetAfterWrite(write: Promise<void>, message: string | null): Promise<void> {
     await write;
     onClose();
     if (message !== null) showToast(message);
@@ -33,7 +33,7 @@ export function ItemSheet({ request, onClose }: { request: ItemSheetRequest; onC
   }
 
   async function completeItem({ lane }: Item): Promise<void> {
-    await closeAfter(actions.completeItem(id), lane === 'project' ? null : text.completed);
+    await closeSheetAfterWrite(actions.completeItem(id), lane === 'project' ? null : text.completed);
     playHaptic('success');
     if (lane === 'project') router.push(`/items/${id}/completion`);
   }
@@ -43,7 +43,7 @@ export function ItemSheet({ request, onClose }: { request: ItemSheetRequest; onC
       requestor && strings.items.requestorBadge(requestor),
       dueDate && strings.items.dueOn(formatDate(dueDate)),
     );
-    return closeAfter(actions.convertToProject(id, detailText), text.converted);
+    return closeSheetAfterWrite(actions.convertToProject(id, detailText), text.converted);
   }
 
   switch (request.type) {
@@ -53,7 +53,7 @@ export function ItemSheet({ request, onClose }: { request: ItemSheetRequest; onC
       return (
         <DeleteItemSheet
           item={request.item}
-          onConfirm={() => closeAfter(actions.deleteItem(id), text.deleted)}
+          onConfirm={() => closeSheetAfterWrite(actions.deleteItem(id), text.deleted)}
           onCancel={onClose}
         />
       );
@@ -64,7 +64,7 @@ export function ItemSheet({ request, onClose }: { request: ItemSheetRequest; onC
           title={text.reopenTitle(title)}
           body={text.reopenBody}
           confirmLabel={text.reopen}
-          onConfirm={() => closeAfter(actions.moveItemToBacklog(id), text.movedToBacklog)}
+          onConfirm={() => closeSheetAfterWrite(actions.moveItemToBacklog(id), text.movedToBacklog)}
           onCancel={onClose}
         />
       );
@@ -88,7 +88,7 @@ export function ItemSheet({ request, onClose }: { request: ItemSheetRequest; onC
           schema={optionalTextSchema}
           isMultiline
           submitLabel={text.abandon}
-          onSubmit={(learningText) => closeAfter(actions.abandonProject(id, learningText), text.abandoned)}
+          onSubmit={(learningText) => closeSheetAfterWrite(actions.abandonProject(id, learningText), text.abandoned)}
           onClose={onClose}
         />
       );
@@ -96,7 +96,7 @@ export function ItemSheet({ request, onClose }: { request: ItemSheetRequest; onC
       return (
         <MonitorEntrySheet
           monitor={request.item}
-          onSave={(input) => closeAfter(actions.addMonitorEntry(id, input), text.entryAdded)}
+          onSave={(input) => closeSheetAfterWrite(actions.addMonitorEntry(id, input), text.entryAdded)}
           onClose={onClose}
         />
       );
@@ -104,7 +104,9 @@ export function ItemSheet({ request, onClose }: { request: ItemSheetRequest; onC
       return (
         <LimitSheet
           incoming={request.item}
-          onSwap={(outgoingId, logText) => closeAfter(actions.swapProjects(outgoingId, id, logText), text.swapped)}
+          onSwap={(outgoingId, logText) =>
+            closeSheetAfterWrite(actions.swapProjects(outgoingId, id, logText), text.swapped)
+          }
           onClose={onClose}
         />
       );

@@ -2,7 +2,7 @@ import {
   fireEvent,
   flushUpdates,
   getField,
-  press,
+  pressControl,
   pressReturn,
   renderApp,
   runAccessibilityAction,
@@ -38,7 +38,7 @@ describe('checklist', () => {
     const app = await openDetail('project', { checklistEntries: [['Measure']] });
     app.connection.beforeStatement = () => new Promise(() => undefined);
 
-    await press('Measure', 'checkbox');
+    await pressControl('Measure', 'checkbox');
 
     expect(screen.getByRole('checkbox', { name: 'Measure, in progress' })).toBePartiallyChecked();
   });
@@ -66,10 +66,10 @@ describe('checklist', () => {
     await openDetail('project', { checklistEntries: [['Measure', 'done']] });
     fireEvent(screen.getByRole('checkbox'), 'longPress');
     await flushUpdates();
-    await press('Edit');
+    await pressControl('Edit');
 
     await typeText('Step', 'Measure twice');
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('checkbox', { name: 'Measure twice' })).toBeChecked();
   });
@@ -78,8 +78,8 @@ describe('checklist', () => {
     await openDetail('project', { checklistEntries: [['Measure']] });
     await runAccessibilityAction('Measure', 'Edit', 'checkbox');
 
-    await press('Delete');
-    await press('Delete');
+    await pressControl('Delete');
+    await pressControl('Delete');
 
     expect(screen.queryByText('Measure', { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
@@ -92,7 +92,7 @@ describe('activity log', () => {
     app.clock.setTime('2027-01-10T00:10:00Z');
     await app.changeAppState('active');
 
-    await press('Add to log');
+    await pressControl('Add to log');
 
     expect((await app.readData()).activityLogs).toMatchObject([{ text: 'Late session', date: '2027-01-10' }]);
   });
@@ -101,7 +101,7 @@ describe('activity log', () => {
     await openDetail('project', { activityLogs: [1, 2, 3, 4].map((daysAgo) => [`Log ${daysAgo}`, daysAgo]) });
     expect(screen.getAllByText(/^Log \d/)).toHaveLength(3);
 
-    await press('Show all');
+    await pressControl('Show all');
 
     expect(screen.getAllByText(/^Log \d/)).toHaveLength(4);
   });
@@ -111,7 +111,7 @@ describe('activity log', () => {
     await typeText('What did you get done?', 'Late session');
     failStatements(app.connection, /./);
 
-    await press('Add to log');
+    await pressControl('Add to log');
 
     expect(getField('What did you get done?')).toHaveDisplayValue('Late session');
   });
@@ -120,7 +120,7 @@ describe('activity log', () => {
     await openDetail('project');
     await typeText('What did you get done?', 'Half a thought');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -132,10 +132,10 @@ it.each([
   ['monitor', { monitorEntries: [[1, 1, 'Target']] }, 'monitorEntries'],
 ])('deletes a record of a %s with %j', async (lane, itemOptions, entityName) => {
   const app = await openDetail(lane, itemOptions);
-  await press(/Target/);
+  await pressControl(/Target/);
 
-  await press('Delete');
-  await press('Delete');
+  await pressControl('Delete');
+  await pressControl('Delete');
 
   expect((await app.readData())[entityName]).toEqual([]);
 });
@@ -193,14 +193,14 @@ describe('monitor', () => {
       ],
     });
 
-    await press('All', 'radio');
+    await pressControl('All', 'radio');
 
     expect(screen.getByLabelText(/^Chart of 2 values/)).toBeOnTheScreen();
   });
 
   it('asks for 1284 or 1.284 when the value is 1,284', async () => {
     await openDetail('monitor');
-    await press('Add entry');
+    await pressControl('Add entry');
 
     await typeText('Value', '1,284');
 
@@ -209,10 +209,10 @@ describe('monitor', () => {
 
   it('keeps the value in de-DE when only the note is edited', async () => {
     const app = await openDetail('monitor', { monitorEntries: [[1234.567, 1]] }, { languageTag: 'de-DE' });
-    await press('1234,567');
+    await pressControl('1234,567');
 
     await typeText('Note', 'Abends');
-    await press('Save');
+    await pressControl('Save');
 
     expect((await app.readData()).monitorEntries).toMatchObject([{ value: 1234.567, note: 'Abends' }]);
   });

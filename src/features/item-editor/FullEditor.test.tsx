@@ -5,7 +5,7 @@ import {
   fireEvent,
   flushUpdates,
   getField,
-  press,
+  pressControl,
   pressReturn,
   renderApp,
   screen,
@@ -16,8 +16,8 @@ function openEditor(lane, options?) {
   return renderApp('/items/A/edit', { seed: ({ addItem }) => addItem(lane, 'A', { id: 'A', ...options }) });
 }
 
-async function saveAndRead(app) {
-  await press('Save');
+async function saveAndReadData(app) {
+  await pressControl('Save');
   return app.readData();
 }
 
@@ -27,9 +27,9 @@ const listTexts = ({ checklistEntries }) =>
 async function pickWithDevicePicker(date) {
   if (Platform.OS === 'ios') {
     fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
-    return press('Done');
+    return pressControl('Done');
   }
-  await press('Pick a date');
+  await pressControl('Pick a date');
   act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
   await flushUpdates();
 }
@@ -40,7 +40,7 @@ describe('checklist', () => {
 
     await typeText('Add step', 'Post it');
 
-    expect(listTexts(await saveAndRead(app))).toEqual(['Post it']);
+    expect(listTexts(await saveAndReadData(app))).toEqual(['Post it']);
   });
 
   it('makes a step of each pasted line', async () => {
@@ -57,7 +57,7 @@ describe('checklist', () => {
     await pressReturn('Step 1');
     await typeText('Step 2', 'Two');
 
-    expect(listTexts(await saveAndRead(app))).toEqual(['One', 'Two', 'Three']);
+    expect(listTexts(await saveAndReadData(app))).toEqual(['One', 'Two', 'Three']);
   });
 
   it.each([
@@ -66,9 +66,9 @@ describe('checklist', () => {
   ])('deletes the removed step %s', async (removedText, remainingText) => {
     const app = await openEditor('project', { checklistEntries: [['One'], ['Two']] });
 
-    await press(`Remove ${removedText}`);
+    await pressControl(`Remove ${removedText}`);
 
-    expect(listTexts(await saveAndRead(app))).toEqual([remainingText]);
+    expect(listTexts(await saveAndReadData(app))).toEqual([remainingText]);
   });
 });
 
@@ -81,7 +81,7 @@ describe('records', () => {
 
     await typeText('Add objective', 'Done by Easter');
 
-    expect(await saveAndRead(app)).toMatchObject({
+    expect(await saveAndReadData(app)).toMatchObject({
       items: [{ objectives: ['Done by Easter'] }],
       activityLogs: expected,
     });
@@ -93,23 +93,23 @@ describe('records', () => {
     ['monitor', 'Add entry', 'Value', { monitorEntries: [{ value: 12 }] }],
   ])('saves a %s with the record from "%s"', async (lane, buttonName, label, expected) => {
     const app = await openEditor(lane);
-    await press(buttonName);
+    await pressControl(buttonName);
     await typeText(label, '12');
 
-    await press('Save');
+    await pressControl('Save');
 
-    expect(await saveAndRead(app)).toMatchObject(expected);
+    expect(await saveAndReadData(app)).toMatchObject(expected);
   });
 });
 
 describe('dates', () => {
   it('reads the UTC fields of the device picker’s value', async () => {
     const app = await openEditor('obligation');
-    await press('Due date');
+    await pressControl('Due date');
 
     await pickWithDevicePicker(new Date('2027-07-01T23:30:00Z'));
 
-    expect((await saveAndRead(app)).items).toMatchObject([{ dueDate: '2027-07-01' }]);
+    expect((await saveAndReadData(app)).items).toMatchObject([{ dueDate: '2027-07-01' }]);
   });
 
   it.each([
@@ -117,11 +117,11 @@ describe('dates', () => {
     ['Clear date', null],
   ])('applies "%s" to the planned date', async (buttonName, plannedDate) => {
     const app = await openEditor('leisure', { plannedDate: '2027-02-01' });
-    await press(/^Planned date/);
+    await pressControl(/^Planned date/);
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
-    expect((await saveAndRead(app)).items).toMatchObject([{ plannedDate }]);
+    expect((await saveAndReadData(app)).items).toMatchObject([{ plannedDate }]);
   });
 });
 
@@ -138,8 +138,8 @@ it('leaves the item unchanged after a confirmed Cancel', async () => {
   const app = await openEditor('leisure');
   await typeText('Title', 'Changed');
 
-  await press('Cancel');
-  await press('Discard');
+  await pressControl('Cancel');
+  await pressControl('Discard');
 
   expect(screen).toHavePathname('/');
   expect(await app.listTitles('leisure', 'backlog')).toEqual(['A']);
@@ -148,7 +148,7 @@ it('leaves the item unchanged after a confirmed Cancel', async () => {
 it('closes without confirmation when nothing changed', async () => {
   await openEditor('project', { objectives: ['Done'], checklistEntries: [['One']], activityLogs: [['Log', 1]] });
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(screen).toHavePathname('/');
 });

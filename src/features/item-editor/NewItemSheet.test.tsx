@@ -5,7 +5,7 @@ import {
   flushUpdates,
   getField,
   launchApp,
-  press,
+  pressControl,
   pressReturn,
   renderApp,
   screen,
@@ -14,7 +14,7 @@ import {
 
 async function openSheetWithTitle(title, route = '/', options?) {
   const app = await renderApp(route, options);
-  await press('New');
+  await pressControl('New');
   await typeText('Title', title);
   return app;
 }
@@ -23,7 +23,7 @@ describe('saving', () => {
   it('adds an obligation to the backlog and offers to view it', async () => {
     const app = await openSheetWithTitle('Renew passport');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await app.listTitles('obligation', 'backlog')).toEqual(['Renew passport']);
     expect(screen.getByText('Added to Obligations backlog')).toBeOnTheScreen();
@@ -33,7 +33,7 @@ describe('saving', () => {
     await openSheetWithTitle('Renew passport');
     await pressReturn('Title');
 
-    await press('View');
+    await pressControl('View');
 
     expect(screen.getByRole('heading', { name: 'Renew passport' })).toBeOnTheScreen();
   });
@@ -49,7 +49,7 @@ describe('saving', () => {
     const app = await openSheetWithTitle('Renew passport', '/', { backend: 'fake' });
     app.repository.failNextWrite();
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/^That couldn’t be saved/)).toBeOnTheScreen();
     expect(getField('Title')).toHaveDisplayValue('Renew passport');
@@ -63,16 +63,16 @@ describe('destination', () => {
   ])('from the Active tab with the projects %j is %s', async (active, expected) => {
     await renderApp('/lanes/project', { seed: seedProjects({ active }) });
 
-    await press('New');
+    await pressControl('New');
 
     expect(screen.getByRole('button', { name: `Save to ${expected}` })).toBeOnTheScreen();
   });
 
   it('shows the limit warning on switching to Active at the limit', async () => {
     await renderApp('/lanes/project', { seed: seedProjects({ active: ['A', 'B'] }) });
-    await press('New');
+    await pressControl('New');
 
-    await press('Save to Backlog');
+    await pressControl('Save to Backlog');
 
     expect(screen.getByText(/^You already have 2 active projects/)).toBeOnTheScreen();
   });
@@ -83,19 +83,19 @@ describe('lane fields', () => {
     await openSheetWithTitle('Shelf', '/', {
       seed: ({ addItem }) => addItem('obligation', 'Old', { requestor: 'Maya' }),
     });
-    await press('Mine');
+    await pressControl('Mine');
 
-    await press('Maya');
+    await pressControl('Maya');
 
     expect(getField('Requestor')).toHaveDisplayValue('Maya');
   });
 
   it('selects a category that is created from the picker', async () => {
     await openSheetWithTitle('Chess', '/lanes/leisure');
-    await press('New category');
+    await pressControl('New category');
     await typeText('Name', 'Games');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('radio', { name: 'Games' })).toBeChecked();
   });
@@ -103,7 +103,7 @@ describe('lane fields', () => {
 
 describe('unsaved text', () => {
   it.each([
-    ['Cancel', () => press('Cancel')],
+    ['Cancel', () => pressControl('Cancel')],
     ['Android Back', (app) => app.pressAndroidBack()],
     ['a downward drag', dragSheetDown],
     [
@@ -124,7 +124,7 @@ describe('unsaved text', () => {
     app.unmount();
 
     await launchApp(app);
-    await press('Continue editing');
+    await pressControl('Continue editing');
 
     expect(getField('Title')).toHaveDisplayValue('Renew passport');
   });
@@ -132,8 +132,8 @@ describe('unsaved text', () => {
   it('leaves no draft once it is discarded', async () => {
     const app = await openSheetWithTitle('Renew passport');
 
-    await press('Cancel');
-    await press('Discard');
+    await pressControl('Cancel');
+    await pressControl('Discard');
 
     expect(await app.repository.read((reader) => reader.getItemDraft())).toBeNull();
   });

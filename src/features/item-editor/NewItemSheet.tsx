@@ -33,14 +33,14 @@ export function NewItemSheet({ defaults, onClose }: { defaults: NewItemDefaults;
   const { field: laneField } = useController({ control, name: 'lane' });
   const lane = laneField.value;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const save = usePressHandler(() => saveItem(onClose));
+  const submitForm = usePressHandler(() => saveItem(onClose));
   const text = strings.editor;
 
-  function discardAndClose(): void {
+  function discardChanges(): void {
     discardDraft();
     onClose();
   }
-  const requestClose = (): void => (hasChanges() ? setIsConfirmingDiscard(true) : discardAndClose());
+  const requestClose = (): void => (hasChanges() ? setIsConfirmingDiscard(true) : discardChanges());
 
   async function expandEditor(): Promise<void> {
     await storeDraft();
@@ -68,7 +68,7 @@ export function NewItemSheet({ defaults, onClose }: { defaults: NewItemDefaults;
             placeholder={text.titlePlaceholders[lane]}
             enterKeyHint="done"
             shouldWrap
-            onSubmitEditing={() => save()}
+            onSubmitEditing={() => submitForm()}
             autoFocus
           />
           <TextField
@@ -84,13 +84,13 @@ export function NewItemSheet({ defaults, onClose }: { defaults: NewItemDefaults;
           <DestinationField form={form} lane={lane}>
             <Row flexGrow={1} justifyContent="flex-end" gap="lg">
               <Button label={strings.common.cancel} variant="text" size="medium" onPress={requestClose} />
-              <SubmitButton control={control} label={strings.common.save} size="medium" onPress={() => save()} />
+              <SubmitButton control={control} label={strings.common.save} size="medium" onPress={() => submitForm()} />
             </Row>
           </DestinationField>
         </Column>
       </Sheet>
       {isConfirmingDiscard && (
-        <DiscardSheet onConfirm={discardAndClose} onCancel={() => setIsConfirmingDiscard(false)} />
+        <DiscardSheet onConfirm={discardChanges} onCancel={() => setIsConfirmingDiscard(false)} />
       )}
     </Theme>
   );

@@ -46,7 +46,7 @@ export function MonitorEntrySheet({ monitor, record, onSave, onDelete, onClose }
       onClose={onClose}
       deletion={record && createDeletion(describeValue(record.value, monitor.valueUnit, formatter), onDelete)}
     >
-      {(submit) => (
+      {(submitForm) => (
         <Column gap="sm">
           <TextField
             control={form.control}
@@ -55,7 +55,7 @@ export function MonitorEntrySheet({ monitor, record, onSave, onDelete, onClose }
             hint={strings.records.valueHint(monitor.valueUnit)}
             variant="heading"
             keyboardType="numeric"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
             selectTextOnFocus
             autoFocus
           />
@@ -65,7 +65,7 @@ export function MonitorEntrySheet({ monitor, record, onSave, onDelete, onClose }
             label={strings.records.note}
             appearance="framed"
             placeholder={strings.records.note}
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
           />
           <Row flexWrap="wrap" columnGap="sm">
             <DateField control={form.control} name="loggedDate" label={strings.dates.date} kind="past" />

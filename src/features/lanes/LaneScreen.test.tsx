@@ -1,7 +1,7 @@
 import { seedProjects } from '@test/builders';
 import { createEnvironment } from '@test/environment';
 import { dropRow, swipeRow } from '@test/gestures';
-import { launchApp, press, renderApp, runAccessibilityAction, screen } from '@test/renderApp';
+import { launchApp, pressControl, renderApp, runAccessibilityAction, screen } from '@test/renderApp';
 import { failStatements } from '@test/sqlConnection';
 
 const twoActiveProjects = seedProjects({ active: ['A', 'B'], backlog: ['C'] });
@@ -33,7 +33,7 @@ describe('tabs', () => {
   it('opens the editor from the Add button of an empty tab', async () => {
     await renderApp('/lanes/leisure');
 
-    await press('Add');
+    await pressControl('Add');
 
     expect(screen.getByRole('radio', { name: 'Leisure' })).toBeChecked();
   });
@@ -44,7 +44,7 @@ describe('tabs', () => {
     await launchApp(environment, '/lanes/obligation');
     environment.connection.beforeStatement = () => undefined;
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('Renew passport')).toBeOnTheScreen();
   });
@@ -78,7 +78,7 @@ describe('ranking', () => {
 
   it('keeps filtered rows at their indexes during a drag', async () => {
     const app = await renderApp('/lanes/obligation', { seed: seedRequestors });
-    await press('For others', 'radio');
+    await pressControl('For others', 'radio');
 
     await dropRow(1, 0);
 
@@ -125,7 +125,7 @@ describe('swipes', () => {
     });
 
     await swipeRow('Swim', 120);
-    await press('Reopen');
+    await pressControl('Reopen');
 
     expect(await app.listTitles('leisure', 'backlog')).toEqual(['Swim']);
   });
@@ -134,7 +134,7 @@ describe('swipes', () => {
     const app = await renderApp('/lanes/obligation', { seed: seedPassport });
 
     await runAccessibilityAction('Renew passport', 'Complete');
-    await press('Complete');
+    await pressControl('Complete');
 
     expect(await app.listTitles('obligation', 'completed')).toEqual(['Renew passport']);
   });
@@ -143,7 +143,7 @@ describe('swipes', () => {
     const app = await renderApp('/lanes/obligation', { seed: seedPassport });
 
     await runAccessibilityAction('Renew passport', 'Delete');
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(await app.readData()).toMatchObject({ items: [], checklistEntries: [] });
   });

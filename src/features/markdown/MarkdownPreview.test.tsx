@@ -1,5 +1,5 @@
 import { Image } from 'react-native';
-import { press, renderApp, screen } from '@test/renderApp';
+import { pressControl, renderApp, screen } from '@test/renderApp';
 
 const openPreview = (body) =>
   renderApp('/documents/D', { seed: ({ addDocument }) => addDocument('Title', body, { id: 'D' }) });
@@ -7,7 +7,7 @@ const openPreview = (body) =>
 it('toggles the source of a pressed checkbox', async () => {
   const app = await openPreview('```\n- [ ] code\n```\n\n- [ ] One\n- [ ] Two');
 
-  await press('Two', 'checkbox');
+  await pressControl('Two', 'checkbox');
 
   expect((await app.readData()).documents[0].body).toBe('```\n- [ ] code\n```\n\n- [ ] One\n- [x] Two');
 });
@@ -15,10 +15,10 @@ it('toggles the source of a pressed checkbox', async () => {
 it('opens a web link only after a confirmation that shows its address', async () => {
   const { services } = await openPreview('[tides](https://example.com/tides)');
 
-  await press('tides', 'link');
+  await pressControl('tides', 'link');
   expect(screen.getByText('https://example.com/tides')).toBeOnTheScreen();
   expect(services.openUrl).not.toHaveBeenCalled();
-  await press('Open in browser');
+  await pressControl('Open in browser');
 
   expect(services.openUrl).toHaveBeenCalledWith('https://example.com/tides');
 });

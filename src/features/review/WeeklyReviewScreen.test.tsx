@@ -1,10 +1,10 @@
 import { seedProjects } from '@test/builders';
 import { NOW } from '@test/clock';
-import { press, renderApp, screen, typeText } from '@test/renderApp';
+import { pressControl, renderApp, screen, typeText } from '@test/renderApp';
 
 async function openSecondPage(seed) {
   const app = await renderApp('/review', { seed });
-  await press('Continue');
+  await pressControl('Continue');
   return app;
 }
 
@@ -16,7 +16,7 @@ it.each([
 ])('continues with the next project after %j', async (buttonNames, expectedActiveTitles) => {
   const app = await openSecondPage(seedProjects({ active: ['A', 'B'] }));
 
-  for (const name of buttonNames) await press(name);
+  for (const name of buttonNames) await pressControl(name);
 
   expect(screen.getByText('3 of 4')).toBeOnTheScreen();
   expect(await app.listTitles('project', 'active')).toEqual(expectedActiveTitles);
@@ -26,10 +26,10 @@ it.each(['unchecked', 'in_progress'])('makes a smaller step the next step, ahead
   await openSecondPage(({ addItem }) =>
     addItem('project', 'A', { status: 'active', checklistEntries: [['Run 14 km', state]] }),
   );
-  await press('Add a smaller step first');
+  await pressControl('Add a smaller step first');
   await typeText('Step', 'Run 5 km');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('checkbox')).toHaveTextContent(/^Run 5 km/);
 });
@@ -46,7 +46,7 @@ it('records the review when it is finished with nothing overdue', async () => {
   const app = await openSecondPage(undefined);
   expect(screen.getByText('Nothing is overdue')).toBeOnTheScreen();
 
-  await press('Finish review');
+  await pressControl('Finish review');
 
   expect((await app.readData()).settings.lastReviewedAt).toBe(NOW.toISOString());
 });

@@ -1,4 +1,4 @@
-import { getField, press, renderApp, screen, typeText } from '@test/renderApp';
+import { getField, pressControl, renderApp, screen, typeText } from '@test/renderApp';
 
 function seed({ addItem, addDocument }) {
   addItem('leisure', 'Try the new Café');
@@ -17,7 +17,7 @@ it('opens a document that matches in its body', async () => {
   await renderApp('/search', { seed });
   await typeText('Search', 'letter');
 
-  await press('Outline');
+  await pressControl('Outline');
 
   expect(screen).toHavePathname('/documents/outline');
 });

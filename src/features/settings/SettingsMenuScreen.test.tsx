@@ -1,6 +1,6 @@
 import { createFile, seedProjects } from '@test/builders';
 import { createEnvironment } from '@test/environment';
-import { launchApp, press, renderApp, screen } from '@test/renderApp';
+import { launchApp, pressControl, renderApp, screen } from '@test/renderApp';
 
 const seed = seedProjects({ backlog: ['Mine'] });
 
@@ -12,7 +12,7 @@ it('names the active count when the limit cannot be lowered', async () => {
     },
   });
 
-  await press('Decrease limit');
+  await pressControl('Decrease limit');
 
   expect(screen.getByText(/^You have 3 active projects/)).toBeOnTheScreen();
   expect(screen.getByTestId('active-limit')).toHaveTextContent('3');
@@ -21,7 +21,7 @@ it('names the active count when the limit cannot be lowered', async () => {
 it('applies the dark appearance', async () => {
   await renderApp('/settings');
 
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
 
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#EEEEF8' });
 });
@@ -30,7 +30,7 @@ describe('export', () => {
   it('passes all data to the share sheet', async () => {
     const { services } = await renderApp('/settings', { seed });
 
-    await press('Export all data');
+    await pressControl('Export all data');
 
     const [{ name, text }] = services.files.shareFile.mock.lastCall;
     expect({ name, ...JSON.parse(text) }).toMatchObject({
@@ -49,7 +49,7 @@ describe('export', () => {
     environment.services.files.saveToDirectory = async () => isSaved;
     await launchApp(environment, '/settings');
 
-    await press('Save an export to a folder');
+    await pressControl('Save an export to a folder');
 
     expect(screen.queryAllByText('Export saved')).toHaveLength(toastCount);
   });
@@ -59,7 +59,7 @@ describe('restore', () => {
   async function pickExport(content?) {
     const app = await renderApp('/settings', { seed });
     app.services.files.pickFile.mockResolvedValue(createFile('version-1.json', content));
-    await press('Restore');
+    await pressControl('Restore');
     return app;
   }
 
@@ -72,11 +72,11 @@ describe('restore', () => {
 
   it('can be reverted', async () => {
     const app = await pickExport();
-    await press('Replace everything');
+    await pressControl('Replace everything');
     expect(await app.listTitles('project', 'backlog')).toEqual([]);
 
-    await press('Go back to your previous data');
-    await press('Replace everything');
+    await pressControl('Go back to your previous data');
+    await pressControl('Replace everything');
 
     expect(await app.listTitles('project', 'backlog')).toEqual(['Mine']);
   });

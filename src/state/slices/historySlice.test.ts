@@ -41,7 +41,7 @@ it('follows the other entry when the latest gets an earlier date', async () => {
 });
 
 describe('an entry logged in Singapore and read in Los Angeles', () => {
-  async function logAndTravel() {
+  async function addEntryAndChangeTimeZone() {
     setTimeZone('Asia/Singapore');
     const monitorStore = await createMonitorStore(['2027-03-01'], '2027-03-01T07:00:00+08:00');
     setTimeZone('America/Los_Angeles');
@@ -49,13 +49,13 @@ describe('an entry logged in Singapore and read in Los Angeles', () => {
   }
 
   it('keeps its date and the due date', async () => {
-    const { readMonitor } = await logAndTravel();
+    const { readMonitor } = await addEntryAndChangeTimeZone();
 
     expect(await readMonitor()).toMatchObject({ lastEntry: { loggedDate: '2027-03-01' }, nextDueDate: '2027-03-08' });
   });
 
   it('stays editable although its date is tomorrow', async () => {
-    const { actions, readMonitor } = await logAndTravel();
+    const { actions, readMonitor } = await addEntryAndChangeTimeZone();
     const editedEntry = { ...(await readMonitor()).lastEntry, note: 'Before the flight' };
 
     await actions.updateChildRecord('monitorEntries', editedEntry);
